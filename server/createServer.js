@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { ApiError } from './ApiError.js';
 import { handleError } from './handleError.js';
 import { registerDatasetRoutes } from './routes/dataset.js';
@@ -26,7 +26,7 @@ export async function createServer({
   const server = Fastify({
     logger,
     // Fastify's request log holds the URL and the client's IP address.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -1,0 +1,57 @@
+import { AxiosError, create as createHttpClient } from 'axios';
+import { TravellerError } from '../utils/TravellerError.js';
+
+const REQUEST_TIMEOUT_MS = 8000;
+
+function convertRequestError(error) {
+  const { response } = error;
+  if (error.code === AxiosError.ETIMEDOUT) {
+    return new TravellerError('timeout', 'The server took too long to answer.');
+  }
+  if (!response?.status)
+    return new TravellerError('unreachable', 'The server could not be reached.');
+
+  const reason = response.data?.message;
+  const message =
+    typeof reason === 'string' ? reason : `The server answered with error ${response.status}.`;
+  if (response.status === 429) return new TravellerError('rate_limited', message);
+  return new TravellerError(response.status < 500 ? 'refused' : 'server_error', message);
+}
+
+/**
+ * The calls to our server. Each rejects with a TravellerError whose code is 'unreachable',
+ * 'timeout', 'rate_limited', 'refused' (any other 4xx) or 'server_error'.
+ */
+export function createServerApi(serverUrl) {
+  const httpClient = createHttpClient({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function sendRequest(request) {
+    if (!serverUrl) throw new TravellerError('unreachable', 'This build has no server address.');
+    const { data } = await httpClient.request(request).catch((error) => {
+      throw convertRequestError(error);
+    });
+    // A Wi-Fi sign-in page answers 200 to any request.
+    if (typeof data === 'string' && data !== '') {
+      throw new TravellerError('unreachable', 'The server could not be reached.');
+    }
+    return data;
+  }
+
+  const formatPoint = ({ lat, lon }) => `${lat.toFixed(5)},${lon.toFixed(5)}`;
+
+  return {
+    resolveUrl: (url) => httpClient.getUri({ url }),
+    fetchLatestDataset: () => sendRequest({ url: '/dataset/latest' }),
+    postSubmission: (data) => sendRequest({ method: 'POST', url: '/submissions', data }),
+    fetchWeather: ({ lat, lon }) => sendRequest({ url: '/weather', params: { lat, lon } }),
+    fetchRoute: ({ from, start, to }) =>
+      sendRequest({
+        url: '/route',
+        params: { from: from && formatPoint(from), start, to: formatPoint(to) },
+      }),
+  };
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { openAppSettings } from '../../features/handoffs/handoffsThunks.js';
+import { recentreRequested } from '../../features/map/mapSlice.js';
+import { selectStablePosition } from '../../features/position/positionSlice.js';
+import { checkPositionAccess } from '../../features/position/positionThunks.js';
+import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
+import { colors } from '../../styles/theme.js';
+import { notifyTraveller } from '../../utils/notifications.js';
+import IconButton from '../IconButton.js';
+import ConfirmModal from '../modal/ConfirmModal.js';
+
+const ACCESS_PROMPTS = {
+  denied: {
+    title: 'Nightlot can’t use your location',
+    message: 'Allow location in your phone’s settings, or search for a town in List.',
+  },
+  services_off: {
+    title: 'Location is switched off',
+    message: 'Switch on location in your phone’s settings, or search for a town in List.',
+  },
+};
+
+export default function LocateButton() {
+  const dispatch = useDispatch();
+  const dispatchWithToast = useDispatchWithToast();
+  const position = useSelector(selectStablePosition);
+  const [prompt, setPrompt] = useState(null);
+
+  async function locateTraveller() {
+    const { payload: access } = await dispatch(checkPositionAccess({ shouldPrompt: true }));
+    if (access !== 'granted') {
+      setPrompt(ACCESS_PROMPTS[access] ?? ACCESS_PROMPTS.denied);
+      return;
+    }
+    dispatch(recentreRequested());
+    if (!position)
+      notifyTraveller('info', 'Finding your position', 'With no signal this can take a minute.');
+  }
+
+  function openSettings() {
+    setPrompt(null);
+    dispatchWithToast(openAppSettings(), 'Settings not opened');
+  }
+
+  return (
+    <>
+      <IconButton
+        variant="floating"
+        icon="locate"
+        label="Show my position"
+        color={position ? colors.position : colors.textSecondary}
+        onPress={locateTraveller}
+      />
+      {prompt && (
+        <ConfirmModal
+          {...prompt}
+          confirmLabel="Open settings"
+          cancelLabel="Not now"
+          onConfirm={openSettings}
+          onClose={() => setPrompt(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { createSavedCollection } from '../createSavedCollection.js';
+
+export const MAX_NOTE_LENGTH = 200;
+
+export const {
+  slice: favouritesSlice,
+  loadRecords: loadFavourites,
+  saveRecord: saveFavourite,
+  deleteRecord: deleteFavourite,
+  selectAll: selectFavourites,
+  selectById: selectFavourite,
+} = createSavedCollection({
+  name: 'favourites',
+  keyPrefix: 'favourite:',
+  selectId: ({ locationId }) => locationId,
+  schema: z.object({
+    locationId: z.string(),
+    note: z.string(),
+    createdAt: z.iso.datetime({ offset: true }),
+  }),
+});

@@ -1,0 +1,35 @@
+import { CATEGORIES, STATUSES } from '@nightlot/domain/enums.js';
+
+function createCategoryMask(categories) {
+  return CATEGORIES.map((category) => categories.includes(category));
+}
+
+/** Returns those of `indexes` whose locations pass `filter`, in the same order. */
+export function filterLocations(directory, indexes, filter) {
+  const { statusCodes } = directory;
+  const categoryCodes = directory.dataset.locations.category;
+  const statusMask = STATUSES.map((status) => filter.status === 'all' || filter.status === status);
+  const categoryMask = createCategoryMask(filter.categories);
+
+  const passingIndexes = [];
+  const count = indexes.length;
+  for (let rank = 0; rank < count; rank++) {
+    const index = indexes[rank];
+    if (statusMask[statusCodes[index]] && categoryMask[categoryCodes[index]]) {
+      passingIndexes.push(index);
+    }
+  }
+  return passingIndexes;
+}
+
+/** Returns the number of locations in `categories` that each status chip would show. */
+export function countByStatusFilter({ statusCodes, dataset }, categories) {
+  const categoryCodes = dataset.locations.category;
+  const categoryMask = createCategoryMask(categories);
+  const counts = STATUSES.map(() => 0);
+  for (let index = 0; index < statusCodes.length; index++) {
+    if (categoryMask[categoryCodes[index]]) counts[statusCodes[index]]++;
+  }
+  const [allowed, notAllowed, unknown] = counts;
+  return { allowed, not_allowed: notAllowed, all: allowed + notAllowed + unknown };
+}

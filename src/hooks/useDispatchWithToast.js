@@ -1,0 +1,16 @@
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { notifyTraveller } from '../utils/notifications.js';
+
+/** Returns a function that dispatches a thunk, toasts its failure and resolves to its success. */
+export function useDispatchWithToast() {
+  const dispatch = useDispatch();
+  return useCallback(
+    async (thunk, failureTitle) => {
+      const { meta, payload } = await dispatch(thunk);
+      if (meta.rejectedWithValue) notifyTraveller('error', failureTitle, payload.message);
+      return meta.requestStatus === 'fulfilled';
+    },
+    [dispatch],
+  );
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import ActiveRouteCard from '../components/map/ActiveRouteCard.js';
+import DirectoryMap from '../components/map/DirectoryMap.js';
+import MapHeader from '../components/map/MapHeader.js';
+import MapOverlay from '../components/map/MapOverlay.js';
+import MapToolbar from '../components/map/MapToolbar.js';
+import NearestStopCard from '../components/map/NearestStopCard.js';
+import { selectActiveRoute } from '../features/activeRoute/activeRouteSlice.js';
+import { layout } from '../styles/layout.js';
+
+export default function MapScreen() {
+  const activeRoute = useSelector(selectActiveRoute);
+  return (
+    <View style={layout.fill}>
+      <MapHeader />
+      <View style={layout.fill}>
+        <DirectoryMap />
+        <MapOverlay />
+      </View>
+      {activeRoute ? <ActiveRouteCard route={activeRoute} /> : <NearestStopCard />}
+      <MapToolbar />
+    </View>
+  );
+}

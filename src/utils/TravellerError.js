@@ -1,0 +1,7 @@
+/** An error whose `message` is written for the traveller and may be shown as it is. */
+export class TravellerError extends Error {
+  constructor(code, message, options) {
+    super(message, options);
+    this.code = code;
+  }
+}
