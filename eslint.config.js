@@ -57,5 +57,7 @@ export default defineConfig([
     },
   },
   { ignores: APP_FILES, languageOptions: { globals: globals.node } },
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
 ]);

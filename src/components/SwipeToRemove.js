@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { layout } from '../styles/layout.js';
@@ -16,6 +17,8 @@ function renderBackground() {
 
 /** `onRemove` resolves to whether it succeeded. If it did not, the row slides back. */
 export default function SwipeToRemove({ onRemove, children }) {
+  const [isSwiping, setIsSwiping] = useState(false);
+
   async function handleOpen(direction, swipeable) {
     if (!(await onRemove())) swipeable.close();
   }
@@ -24,10 +27,14 @@ export default function SwipeToRemove({ onRemove, children }) {
     <Swipeable
       rightThreshold={REMOVE_THRESHOLD}
       renderRightActions={renderBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}
       containerStyle={layout.listItem}
     >
       {children}
+      {/* Covers the row, so that the end of a swipe is not also a tap on it. */}
+      {isSwiping && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }

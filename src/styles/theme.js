@@ -44,6 +44,7 @@ export const fonts = {
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 34, lineHeight: 40 },
+  wordmark: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   hero: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
   screenTitle: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   sectionTitle: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: 6,
     paddingVertical: spacing.md,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.sm,
   },
   spinner: { height: 28 },
 });

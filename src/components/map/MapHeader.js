@@ -21,7 +21,7 @@ export default function MapHeader() {
       <View style={layout.row}>
         <Icon name="moon" size={22} color={colors.surface} />
         <AppText
-          variant="hero"
+          variant="wordmark"
           role="heading"
           allowFontScaling={false}
           color={colors.surface}

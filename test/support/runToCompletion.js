@@ -1,0 +1,6 @@
+/** Runs `generator` without pausing, and returns its return value. */
+export function runToCompletion(generator) {
+  let step = generator.next();
+  while (!step.done) step = generator.next();
+  return step.value;
+}
