@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { ApiError } from './ApiError.js';
@@ -36,7 +35,10 @@ export async function createServer({
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
-  await server.register(helmet);
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
   await server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: 60_000 });
 
   server.register(registerHealthRoute, { database });

@@ -1,26 +1,35 @@
-const FOREIGN_KEY_VIOLATION = '23503';
-
 const SUBMISSION_COLUMNS = `id, kind, location_id AS "locationId", name, category, status, lat, lon,
   address, comment, created_at AS "createdAt"`;
 
-/** Returns 'stored', 'duplicate' or 'unknown_location'. */
-export async function insertSubmission(client, submission) {
-  const { id, kind, locationId, name, category, status, lat, lon, address, comment, createdAt } =
-    submission;
-  try {
-    const { rowCount } = await client.query({
-      name: 'insert-submission',
-      text: `INSERT INTO submissions
-               (id, kind, location_id, name, category, status, lat, lon, address, comment, created_at)
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
-             ON CONFLICT (id) DO NOTHING`,
-      values: [id, kind, locationId, name, category, status, lat, lon, address, comment, createdAt],
-    });
-    return rowCount > 0 ? 'stored' : 'duplicate';
-  } catch (error) {
-    if (error.code === FOREIGN_KEY_VIOLATION) return 'unknown_location';
-    throw error;
-  }
+// Rows are inserted in id order, so that two batches that share ids cannot deadlock.
+const INSERT_SUBMISSIONS = `
+  WITH accepted AS (
+    SELECT * FROM json_to_recordset($1) AS incoming (
+      id uuid, kind text, "locationId" text, name text, category text, status text,
+      lat float8, lon float8, address text, comment text, "createdAt" text)
+    WHERE "locationId" IS NULL OR (SELECT true FROM locations WHERE id = "locationId")
+  ), inserted AS (
+    INSERT INTO submissions
+      (id, kind, location_id, name, category, status, lat, lon, address, comment, created_at)
+    SELECT * FROM accepted ORDER BY id
+    ON CONFLICT (id) DO NOTHING RETURNING id
+  )
+  SELECT id, "locationId", id IN (SELECT id FROM inserted) AS "isInserted" FROM accepted`;
+
+/** Inserts in one statement. Returns 'stored', 'duplicate' or 'unknown_location' per submission. */
+export async function insertSubmissions(client, submissions) {
+  const { rows } = await client.query({
+    name: 'insert-submissions',
+    text: INSERT_SUBMISSIONS,
+    values: [JSON.stringify(submissions)],
+  });
+  const knownLocationIds = new Set(rows.map(({ locationId }) => locationId));
+  const insertedIds = new Set(rows.filter(({ isInserted }) => isInserted).map(({ id }) => id));
+  return submissions.map(({ id, locationId }) => {
+    if (!knownLocationIds.has(locationId)) return 'unknown_location';
+    const isFirstWithInsertedId = insertedIds.delete(id);
+    return isFirstWithInsertedId ? 'stored' : 'duplicate';
+  });
 }
 
 /** Returns the oldest `limit` pending submissions, and how many are pending in all. */

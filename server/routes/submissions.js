@@ -1,6 +1,7 @@
+import DataLoader from 'dataloader';
 import { submissionSchema } from '@nightlot/domain/submission.js';
 import { ApiError, parseInput } from '../ApiError.js';
-import { insertSubmission } from '../db/submissions.js';
+import { insertSubmissions } from '../db/submissions.js';
 
 const MAX_CLOCK_SKEW_MS = 60 * 60 * 1000;
 
@@ -11,10 +12,17 @@ function clampToPresent(createdAt) {
 }
 
 export async function registerSubmissionsRoute(server, { database }) {
+  // Requests that arrive in one turn of the event loop share one INSERT and one commit.
+  const insertBatcher = new DataLoader((submissions) => insertSubmissions(database, submissions), {
+    cache: false,
+    maxBatchSize: 200,
+    batchScheduleFn: setImmediate,
+  });
+
   server.post('/submissions', async (request, reply) => {
     const submission = parseInput(submissionSchema, request.body, 'invalid_submission');
     const createdAt = clampToPresent(submission.createdAt);
-    const outcome = await insertSubmission(database, { ...submission, createdAt });
+    const outcome = await insertBatcher.load({ ...submission, createdAt });
     if (outcome === 'unknown_location') throw new ApiError('unknown_location');
     reply.code(outcome === 'stored' ? 201 : 200);
     return { id: submission.id };

@@ -6,8 +6,8 @@ export default function CardList(listProps) {
   return (
     <FlatList
       contentContainerStyle={layout.list}
-      initialNumToRender={7}
-      windowSize={9}
+      initialNumToRender={6}
+      windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       {...listProps}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import ActionsSection from '../components/detail/ActionsSection.js';
@@ -19,6 +20,8 @@ export default function DetailScreen({ route }) {
   const directory = useDirectorySelector(selectDirectory);
   const origin = useSelector(selectOrigin);
   const location = useLocationById(route.params.locationId);
+  // The verdict and the number are painted first, and the sections below them just after.
+  const isFirstRender = useDeferredValue(false, true);
   if (!location) return <UnlistedLocation title="Location" />;
 
   return (
@@ -31,8 +34,12 @@ export default function DetailScreen({ route }) {
         <VerdictCard location={location} />
         <ContactSection location={location} />
         <ActionsSection location={location} />
-        <CommentsSection comments={getComments(directory, location.index)} />
-        <AlternativesSection directory={directory} location={location} />
+        {!isFirstRender && (
+          <>
+            <CommentsSection comments={getComments(directory, location.index)} />
+            <AlternativesSection directory={directory} location={location} />
+          </>
+        )}
       </ScrollView>
     </ScreenFrame>
   );

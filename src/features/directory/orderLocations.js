@@ -17,5 +17,5 @@ export function orderLocations({ locations: { lat, lon } }, origin) {
 
   const indexes = new Uint32Array(count);
   for (let rank = 0; rank < count; rank++) indexes[rank] = keys[rank] % count;
-  return indexes;
+  return Array.from(indexes);
 }

@@ -6,6 +6,7 @@ function createCategoryMask(categories) {
 
 /** Returns those of `indexes` whose locations pass `filter`, in the same order. */
 export function filterLocations(directory, indexes, filter) {
+  if (filter.status === 'all' && filter.categories.length === CATEGORIES.length) return indexes;
   const { statusCodes } = directory;
   const categoryCodes = directory.dataset.locations.category;
   const statusMask = STATUSES.map((status) => filter.status === 'all' || filter.status === status);

@@ -30,5 +30,10 @@ export function searchLocations(dataset, indexes, text) {
   const query = foldText(text.replace(/\s/g, ' '));
   if (query === '') return indexes;
   const searchTexts = getSearchTexts(dataset);
-  return indexes.filter((index) => searchTexts[index].includes(query));
+  // Scanned in storage order: visiting a large directory in distance order misses the CPU cache.
+  const isMatch = new Uint8Array(searchTexts.length);
+  for (let index = 0; index < searchTexts.length; index++) {
+    if (searchTexts[index].includes(query)) isMatch[index] = 1;
+  }
+  return indexes.filter((index) => isMatch[index]);
 }
