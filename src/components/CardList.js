@@ -1,12 +1,13 @@
 import { FlatList } from 'react-native';
 import { layout } from '../styles/layout.js';
 
-/** A FlatList that renders one screenful first, so that a new result paints quickly. */
+export const FIRST_SCREEN_ROW_COUNT = 6;
+
 export default function CardList(listProps) {
   return (
     <FlatList
       contentContainerStyle={layout.list}
-      initialNumToRender={6}
+      initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { STATUS_FILTERS } from '@nightlot/domain/enums.js';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
-import CardList from '../components/CardList.js';
+import ResultList from '../components/ResultList.js';
 import EmptyMessage from '../components/EmptyMessage.js';
 import CategoryButton from '../components/filter/CategoryButton.js';
 import FilterPanel from '../components/filter/FilterPanel.js';
@@ -68,10 +68,9 @@ export default function RouteStopsScreen({ route: { params } }) {
       <FilterPanel>
         <StatusChips counts={counts} />
       </FilterPanel>
-      <CardList
-        key={JSON.stringify(filter)}
+      <ResultList
+        queryKey={JSON.stringify(filter)}
         data={indexes}
-        keyExtractor={String}
         renderItem={({ item: index }) => (
           <LocationCard
             location={getLocation(directory, index)}

@@ -12,7 +12,7 @@ import { useOpenDetail } from '../../hooks/useOpenDetail.js';
 import { layout } from '../../styles/layout.js';
 import { formatCount } from '../../utils/formatters.js';
 import AppText from '../AppText.js';
-import CardList from '../CardList.js';
+import ResultList from '../ResultList.js';
 import EmptyListSection from '../filter/EmptyListSection.js';
 import TownChip from '../filter/TownChip.js';
 import TownSuggestions from '../filter/TownSuggestions.js';
@@ -24,7 +24,6 @@ export default function DirectoryList() {
   const indexes = useDirectorySelector(selectListIndexes);
   const origin = useSelector(selectOrigin);
   const search = useSelector(selectSearch);
-  // A new query mounts a new list, which starts at the top and renders only its first rows.
   const queryKey = JSON.stringify([useSelector(selectFilter), useSelector(selectTown), search]);
 
   const header = (
@@ -41,11 +40,10 @@ export default function DirectoryList() {
   );
 
   return (
-    <CardList
-      key={queryKey}
+    <ResultList
+      queryKey={queryKey}
       testID="directory-list"
       data={indexes}
-      keyExtractor={(index) => directory.dataset.locations.id[index]}
       renderItem={({ item: index }) => (
         <DirectoryCard
           directory={directory}
