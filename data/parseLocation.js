@@ -6,7 +6,9 @@ import { parseRow } from './validation.js';
 
 function normalizeCoordinate(text) {
   const decimal = text.replace(',', '.').replace('−', '-');
-  return /^[-+]?\d+(\.\d+)?$/.test(decimal) ? roundCoordinate(Number(decimal), 5) : text;
+  return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(decimal)
+    ? roundCoordinate(Number(decimal), 5)
+    : text;
 }
 
 function normalizePhone(text) {

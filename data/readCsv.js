@@ -10,7 +10,6 @@ const PARSE_OPTIONS = {
   info: true,
   trim: true,
   relax_column_count: true,
-  relax_quotes: true,
   record_delimiter: ['\r\n', '\n', '\r'],
 };
 

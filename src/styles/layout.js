@@ -9,6 +9,14 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // Two items at opposite ends. The second moves to its own line when both do not fit.
+  spacedRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   stack: { gap: spacing.sm },
   page: { padding: spacing.lg, gap: spacing.lg },
   list: { padding: spacing.md },

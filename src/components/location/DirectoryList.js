@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   selectDirectory,
@@ -30,7 +30,7 @@ export default function DirectoryList() {
     <View style={[layout.stack, layout.listItem]}>
       <TownChip />
       {search !== '' && <TownSuggestions search={search} />}
-      <View style={[layout.wrappingRow, styles.summary]}>
+      <View style={layout.spacedRow}>
         <AppText variant="label" aria-live="polite">
           {formatCount(indexes.length, 'location')}
         </AppText>
@@ -58,5 +58,3 @@ export default function DirectoryList() {
     />
   );
 }
-
-const styles = StyleSheet.create({ summary: { justifyContent: 'space-between' } });

@@ -52,7 +52,7 @@ export default function FavouriteCard({ favourite }) {
           />
         )}
         {favourite.note !== '' && <AppText style={styles.note}>{favourite.note}</AppText>}
-        <View style={[layout.row, styles.actions]}>
+        <View style={layout.spacedRow}>
           <Button
             isCompact
             variant="quiet"
@@ -83,5 +83,4 @@ export default function FavouriteCard({ favourite }) {
 const styles = StyleSheet.create({
   embeddedCard: { padding: 0, borderWidth: 0, boxShadow: 'none' },
   note: { padding: spacing.md, borderRadius: radii.base, backgroundColor: colors.highlight },
-  actions: { justifyContent: 'space-between' },
 });

@@ -20,8 +20,8 @@ export default function LocationCard({ location, distanceText, onOpen, style, ch
       <View style={layout.row}>
         <PinImage pin={location} />
         <View style={layout.fill}>
-          <View style={layout.row}>
-            <AppText variant="cardTitle" numberOfLines={2} style={layout.fill}>
+          <View style={layout.spacedRow}>
+            <AppText variant="cardTitle" numberOfLines={2} style={layout.shrink}>
               {location.name}
             </AppText>
             {distanceText && (

@@ -31,6 +31,7 @@ const EQUIVALENT_FILES = {
   'UTF-16 and tabs': Buffer.from(`\ufeff${STOPS.replaceAll(',', '\t')}`, 'utf16le'),
   'an upper-case header': `${HEADER.toUpperCase()}\n${ROW}`,
   'blank rows': `\n${HEADER}\n,,,,,,,,,,\n\n${ROW}\n  \n`,
+  'a coordinate with an exponent': STOPS.replace('42.5', '4.25E+01'),
   'a title row': `Our stops\n${STOPS}`,
   'a ZIP code without its leading zero': STOPS.replace('01000', '1000'),
   'a typed phone number': STOPS.replace('+1 555-555-0100', '(555) 555 0100'),
@@ -83,6 +84,11 @@ test('rewording a sourced report keeps its id', () => {
 });
 
 const INVALID_REPORTS = [
+  [
+    'an unclosed quote before another quoted cell',
+    'example-us-1,allowed,2024-05,"Stayed,\nexample-us-1,not_allowed,2024-06,"Signs",',
+    /^reports.csv:2: a quoted cell is malformed/,
+  ],
   [
     'an ambiguous month',
     'example-us-1,allowed,06/01/2024,,',
