@@ -9,7 +9,7 @@ export const links = {
     window.open(url, protocol === 'tel:' ? '_self' : '_blank', 'noopener');
   },
 
-  async openAppSettings() {
+  async openLocationSettings() {
     window.alert('In this preview, allow location in the browser’s site settings.');
   },
 };

@@ -32,6 +32,8 @@ const PIN_IMAGES = {
 export const POSITION_IMAGE = require('../../assets/pins/position.png');
 export const TARGET_IMAGE = require('../../assets/pins/target.png');
 
+export const PIN_SIZE = 44;
+
 // Every image is centred on its coordinate, which is Apple Maps' default and not Google's.
 export const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 

@@ -5,5 +5,9 @@ export const links = {
   platform: Platform.OS,
   /** Rejects when no installed app handles `url`. */
   openUrl: (url) => Linking.openURL(url),
-  openAppSettings: () => Linking.openSettings(),
+  /** Opens the settings page that fixes `access`, as far as the platform allows. */
+  openLocationSettings: (access) =>
+    Platform.OS === 'android' && access === 'services_off'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 };

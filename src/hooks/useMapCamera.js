@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   regionChanged,
@@ -11,7 +12,8 @@ import {
 import { frameNearestStops } from '../features/map/mapThunks.js';
 import { selectStablePosition } from '../features/position/positionSlice.js';
 
-const ANIMATION_DURATION_MS = 300;
+// On iOS the library reports no region after an animated move that MapKit performs as a jump.
+const ANIMATION_DURATION_MS = Platform.OS === 'ios' ? 0 : 300;
 
 /** Connects a MapView's camera to the store. Returns the props to spread on it. */
 export function useMapCamera() {
@@ -28,7 +30,7 @@ export function useMapCamera() {
     if (position && !isViewChosen) dispatch(frameNearestStops(position));
   }, [dispatch, position, isViewChosen]);
 
-  // The native map ignores commands before it is ready, and while another screen has detached it.
+  // The native map ignores commands before it is ready, and while another screen covers it.
   useEffect(() => {
     if (!requestedRegion || !isMapReady || !isFocused) return;
     dispatch(regionRequestHandled());

@@ -18,10 +18,13 @@ const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 
+// iOS 26 swipes back from anywhere by default, which conflicts with panning a map or panorama.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function ScreenStack() {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="Detail" component={DetailScreen} />

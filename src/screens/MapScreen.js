@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ActiveRouteCard from '../components/map/ActiveRouteCard.js';
 import DirectoryMap from '../components/map/DirectoryMap.js';
@@ -9,13 +10,21 @@ import NearestStopCard from '../components/map/NearestStopCard.js';
 import { selectActiveRoute } from '../features/activeRoute/activeRouteSlice.js';
 import { layout } from '../styles/layout.js';
 
+/** Android detaches a covered screen, and a reattached map leaks and ignores camera commands. */
+function UnmountWhenDetached({ children }) {
+  const isFocused = useIsFocused();
+  return (isFocused || Platform.OS !== 'android') && children;
+}
+
 export default function MapScreen() {
   const activeRoute = useSelector(selectActiveRoute);
   return (
     <View style={layout.fill}>
       <MapHeader />
       <View style={layout.fill}>
-        <DirectoryMap />
+        <UnmountWhenDetached>
+          <DirectoryMap />
+        </UnmountWhenDetached>
         <MapOverlay />
       </View>
       {activeRoute ? <ActiveRouteCard route={activeRoute} /> : <NearestStopCard />}

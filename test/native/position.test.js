@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import {
   advanceTime,
   emitAppState,
@@ -48,7 +49,9 @@ test('with services off, the locate button offers the settings', async () => {
   await tapButtons('Show my position');
   expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
   await tapButtons('Open settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(
+    Platform.select({ ios: Linking.openSettings, android: Linking.sendIntent }),
+  ).toHaveBeenCalled();
 });
 
 test('services switched on later start the watch', async () => {

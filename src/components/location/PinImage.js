@@ -1,8 +1,8 @@
 import { Image } from 'react-native';
-import { getPinImage } from '../../constants/pinImages.js';
+import { getPinImage, PIN_SIZE } from '../../constants/pinImages.js';
 
 /** `pin` is `{ category, status, isOld }`. The text beside it says the same, so it is decorative. */
-export default function PinImage({ pin, size = 44 }) {
+export default function PinImage({ pin, size = PIN_SIZE }) {
   return (
     <Image
       aria-hidden

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { openAppSettings } from '../../features/handoffs/handoffsThunks.js';
+import { openLocationSettings } from '../../features/handoffs/handoffsThunks.js';
 import { recentreRequested } from '../../features/map/mapSlice.js';
 import { selectStablePosition } from '../../features/position/positionSlice.js';
 import { checkPositionAccess } from '../../features/position/positionThunks.js';
@@ -25,12 +25,12 @@ export default function LocateButton() {
   const dispatch = useDispatch();
   const dispatchWithToast = useDispatchWithToast();
   const position = useSelector(selectStablePosition);
-  const [prompt, setPrompt] = useState(null);
+  const [blockedAccess, setBlockedAccess] = useState(null);
 
   async function locateTraveller() {
     const { payload: access } = await dispatch(checkPositionAccess({ shouldPrompt: true }));
     if (access !== 'granted') {
-      setPrompt(ACCESS_PROMPTS[access] ?? ACCESS_PROMPTS.denied);
+      setBlockedAccess(access === 'services_off' ? access : 'denied');
       return;
     }
     dispatch(recentreRequested());
@@ -39,8 +39,8 @@ export default function LocateButton() {
   }
 
   function openSettings() {
-    setPrompt(null);
-    dispatchWithToast(openAppSettings(), 'Settings not opened');
+    setBlockedAccess(null);
+    dispatchWithToast(openLocationSettings(blockedAccess), 'Settings not opened');
   }
 
   return (
@@ -52,13 +52,13 @@ export default function LocateButton() {
         color={position ? colors.position : colors.textSecondary}
         onPress={locateTraveller}
       />
-      {prompt && (
+      {blockedAccess && (
         <ConfirmModal
-          {...prompt}
+          {...ACCESS_PROMPTS[blockedAccess]}
           confirmLabel="Open settings"
           cancelLabel="Not now"
           onConfirm={openSettings}
-          onClose={() => setPrompt(null)}
+          onClose={() => setBlockedAccess(null)}
         />
       )}
     </>

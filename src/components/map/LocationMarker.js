@@ -17,13 +17,16 @@ function LocationMarker({ directory, index, origin, units, onOpen }) {
   const location = getLocation(directory, index);
   const statusText = describeStatusWithCaveats(location);
   const town = `${location.city}, ${location.region}`;
+  const label = `${location.name}, ${town}. ${statusText}`;
   return (
     <ImageMarker
       testID="pin"
       point={location}
       image={getPinImage(location)}
       zIndex={Z_INDEXES[location.status]}
-      accessibilityLabel={`${location.name}, ${town}. ${statusText}`}
+      accessibilityLabel={label}
+      // The native maps give screen readers only the title. The callout below replaces it on screen.
+      title={label}
     >
       {/* Android also reports this tap to the marker and the map; only the callout handles it. */}
       <Callout onPress={() => onOpen(location.id)}>

@@ -16,6 +16,8 @@ export default function ViewMarker({ point, style, children, ...markerProps }) {
       coordinate={convertToCoordinate(point)}
       anchor={CENTRE_ANCHOR}
       tracksViewChanges={!isDrawn}
+      // Otherwise the tap reaches the map's onPress with this marker's coordinate.
+      stopPropagation
       {...markerProps}
     >
       <View collapsable={false} onLayout={() => setIsDrawn(true)} style={style}>

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../styles/theme.js';
 import AppText from '../AppText.js';
 
 /** A bottom sheet or a centred dialog, open while it is mounted. `actions` stay below the scroll. */
-export default function BaseModal({ title, isSheet, actions, onClose, children }) {
+export default function BaseModal({ title, isSheet, actions, onShow, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -14,6 +14,7 @@ export default function BaseModal({ title, isSheet, actions, onClose, children }
       navigationBarTranslucent
       animationType={isSheet ? 'slide' : 'fade'}
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

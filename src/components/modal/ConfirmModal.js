@@ -10,6 +10,7 @@ export default function ConfirmModal({
   cancelLabel = 'Cancel',
   isDestructive,
   isBusy,
+  onShow,
   onConfirm,
   onClose,
   children,
@@ -27,7 +28,7 @@ export default function ConfirmModal({
     </>
   );
   return (
-    <BaseModal title={title} actions={actions} onClose={onClose}>
+    <BaseModal title={title} actions={actions} onShow={onShow} onClose={onClose}>
       {message && <AppText>{message}</AppText>}
       {children}
     </BaseModal>

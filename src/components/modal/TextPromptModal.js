@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import TextField from '../TextField.js';
 import ConfirmModal from './ConfirmModal.js';
 
@@ -15,6 +15,7 @@ export default function TextPromptModal({
   onClose,
   ...fieldProps
 }) {
+  const inputRef = useRef(null);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
@@ -36,11 +37,13 @@ export default function TextPromptModal({
       title={title}
       confirmLabel={confirmLabel}
       isBusy={isBusy}
+      // Not autoFocus: Android shows no keyboard before the dialog's window has focus.
+      onShow={() => inputRef.current?.focus()}
       onConfirm={submitText}
       onClose={onClose}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         value={text}
         error={error}
         onChange={setText}

@@ -29,9 +29,9 @@ export const openInMapsApp = createFeatureThunk(
     openUrl(links, createMapsUrl(location, links.platform), 'No maps app is installed.'),
 );
 
-export const openAppSettings = createFeatureThunk(
+export const openLocationSettings = createFeatureThunk(
   'handoffs/openSettings',
-  (_, { extra: { links } }) => links.openAppSettings(),
+  (access, { extra: { links } }) => links.openLocationSettings(access),
 );
 
 export const openWebPage = createFeatureThunk('handoffs/openWebPage', (url, { extra: { links } }) =>

@@ -8,7 +8,11 @@ export const regionSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-360).max(360),
   latitudeDelta: spanSchema,
-  longitudeDelta: spanSchema,
+  // Android reports a negative span while the view includes the antimeridian.
+  longitudeDelta: z
+    .number()
+    .transform((span) => (span < 0 ? span + 360 : span))
+    .pipe(spanSchema),
 });
 
 export const mapSlice = createSlice({
@@ -23,7 +27,7 @@ export const mapSlice = createSlice({
   reducers: {
     regionChanged(state, { payload: region }) {
       // A map with no size yet reports an empty or NaN region.
-      if (regionSchema.safeParse(region).success) state.region = region;
+      state.region = regionSchema.safeParse(region).data ?? state.region;
     },
     regionRequested: (state, { payload: region }) => ({
       region,

@@ -30,7 +30,11 @@ jest.mock('expo-location', () => ({
   watchPositionAsync: jest.fn(),
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  openURL: jest.fn(),
+  openSettings: jest.fn(),
+  sendIntent: jest.fn(),
+}));
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
