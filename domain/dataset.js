@@ -3,7 +3,7 @@ import { CATEGORIES, REPORTED_STATUSES, STATUSES } from './enums.js';
 import { foldText } from './foldText.js';
 import { deriveStatus, MONTH_PATTERN } from './status.js';
 
-export const DATASET_FORMAT = 1;
+const DATASET_FORMAT = 1;
 
 const isString = (value) => typeof value === 'string';
 const isCount = (value) => Number.isInteger(value) && value >= 0;
@@ -48,8 +48,11 @@ function convertRowsToColumns(rows, columnChecks) {
   );
 }
 
-/** Returns the text of a dataset file. The order of `locations` and `comments` has no effect. */
-export function encodeDataset({ version, publishedAt, locations, comments }) {
+/**
+ * Returns the text of a dataset file; the order of the arrays has no effect. `refusedIds` are the
+ * corrections that a maintainer rejected or removed, which their senders' phones stop counting.
+ */
+export function encodeDataset({ version, publishedAt, locations, comments, refusedIds = [] }) {
   const sortedLocations = sortByKey(locations, ({ name, city, region, id }) =>
     foldText([name, city, region, id].join('\t')),
   );
@@ -75,6 +78,7 @@ export function encodeDataset({ version, publishedAt, locations, comments }) {
       [...commentsByLocationId.values()].flat(),
       COMMENT_COLUMN_CHECKS,
     ),
+    refusedIds: [...refusedIds].sort(),
   });
 }
 
@@ -100,5 +104,6 @@ export function decodeDataset(text) {
   assertColumns(dataset, 'locations', LOCATION_COLUMN_CHECKS, dataset.locations?.id?.length);
   const commentCount = dataset.locations.commentCount.reduce((sum, count) => sum + count, 0);
   assertColumns(dataset, 'comments', COMMENT_COLUMN_CHECKS, commentCount);
+  if (!Array.isArray(dataset.refusedIds)) throw new Error('Dataset refusedIds is not an array');
   return dataset;
 }

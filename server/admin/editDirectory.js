@@ -1,6 +1,7 @@
 import { sortCommentsNewestFirst } from '@nightlot/domain/status.js';
-import { listLocationComments, removeComment } from '../db/comments.js';
-import { removeLocation, searchLocations } from '../db/locations.js';
+import { listLocationComments } from '../db/comments.js';
+import { searchLocations } from '../db/locations.js';
+import { setRemoved } from '../db/removals.js';
 import { formatLocation, quoteText } from './terminalText.js';
 
 /** Lists the locations whose id or city is `text`, with their comments: the ids that remove takes. */
@@ -20,7 +21,11 @@ export async function describeLocations(database, text) {
 }
 
 export async function removeFromDirectory(database, id) {
-  if (await removeLocation(database, id)) return `Removed location ${id}`;
-  if (await removeComment(database, id)) return `Removed comment ${id}`;
+  if (await setRemoved(database, id, true)) return `Removed ${id}`;
   throw new Error(`No listed location or comment has the id ${quoteText(id)}`);
+}
+
+export async function restoreToDirectory(database, id) {
+  if (await setRemoved(database, id, false)) return `Restored ${id}`;
+  throw new Error(`No removed location or comment has the id ${quoteText(id)}`);
 }

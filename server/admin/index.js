@@ -7,8 +7,8 @@ import { locationSchema } from '@nightlot/domain/location.js';
 import { readConfig } from '../config.js';
 import { runWithDatabase } from '../db/database.js';
 import { migrateDatabase } from '../db/migrate.js';
-import { describePending } from './describePending.js';
-import { describeLocations, removeFromDirectory } from './editDirectory.js';
+import { describePendingSubmissions } from './describePendingSubmissions.js';
+import { describeLocations, removeFromDirectory, restoreToDirectory } from './editDirectory.js';
 import { importDirectory } from './importDirectory.js';
 import { exportDataset, publishDataset } from './publishDataset.js';
 import { approveSubmission, rejectSubmission } from './reviewSubmission.js';
@@ -64,12 +64,15 @@ program
   .command('pending')
   .description('list the submissions that await review, oldest first')
   .option('--limit <count>', 'how many to list', parseLimit, 100)
-  .action(createAction((database, { limit }) => describePending(database, limit)));
+  .action(createAction((database, { limit }) => describePendingSubmissions(database, limit)));
 
 program
   .command('approve')
-  .description('approve a submission; the options override the fields of a new location')
+  .description(
+    'approve a submission; options other than --comment override the fields of a new location',
+  )
   .argument('<id>', 'submission id', parseSubmissionId)
+  .option('--comment <text>', 'publish this text instead of the submitted comment')
   .option('--name <name>')
   .option('--category <category>')
   .option('--address <address>')
@@ -78,8 +81,8 @@ program
   .option('--postal-code <code>')
   .option('--phone <number>')
   .action(
-    createAction((database, id, overrides) =>
-      approveSubmission(database, id, { overrides, loadGazetteer }),
+    createAction((database, id, { comment, ...overrides }) =>
+      approveSubmission(database, id, { commentText: comment, overrides, loadGazetteer }),
     ),
   );
 
@@ -100,6 +103,12 @@ program
   .description('remove a closed store or a comment')
   .argument('<id>', 'location id or comment id')
   .action(createAction(removeFromDirectory));
+
+program
+  .command('restore')
+  .description('undo a removal')
+  .argument('<id>', 'location id or comment id')
+  .action(createAction(restoreToDirectory));
 
 program
   .command('publish')

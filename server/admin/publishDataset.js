@@ -11,6 +11,7 @@ import {
   saveDataset,
 } from '../db/datasets.js';
 import { listLocations } from '../db/locations.js';
+import { listRefusedCorrectionIds } from '../db/submissions.js';
 
 async function readLatestDatasetFile(client) {
   const meta = await findLatestDatasetMeta(client);
@@ -50,10 +51,11 @@ export function publishDataset(database) {
     if (changes.length === 0) return `Nothing has changed since version ${latest.meta.version}.`;
 
     const version = latest.meta.version + 1;
+    const refusedIds = await listRefusedCorrectionIds(client);
     const publishedAt = new Date().toISOString().slice(0, 10);
     await saveDataset(
       client,
-      parseDatasetFile(encodeDataset({ version, publishedAt, locations, comments })),
+      parseDatasetFile(encodeDataset({ version, publishedAt, locations, comments, refusedIds })),
     );
     return `Published version ${version} with ${locations.length} locations (${changes.join(', ')}).`;
   });

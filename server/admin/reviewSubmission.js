@@ -42,11 +42,19 @@ async function resolveLocation(client, submission, overrides, loadGazetteer) {
 }
 
 /** `overrides` holds location fields that replace the submitted or looked-up ones. */
-export function approveSubmission(database, id, { overrides = {}, loadGazetteer } = {}) {
+export function approveSubmission(
+  database,
+  id,
+  { commentText, overrides = {}, loadGazetteer } = {},
+) {
   return database.runTransaction(async (client) => {
     const submission = await markSubmissionReviewed(client, id, 'approved');
     const location = await resolveLocation(client, submission, overrides, loadGazetteer);
-    const comment = convertSubmissionToComment({ ...submission, locationId: location.id });
+    const comment = convertSubmissionToComment({
+      ...submission,
+      locationId: location.id,
+      comment: commentText ?? submission.comment,
+    });
     if (comment.status || comment.text) await upsertComments(client, [comment], 'submission');
     return `Approved ${id} for ${formatLocation(location)}`;
   });

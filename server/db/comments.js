@@ -29,12 +29,3 @@ export async function deleteImportedCommentsExcept(client, retainedIds) {
     [retainedIds],
   );
 }
-
-/** Returns whether a listed comment had this `id`. */
-export async function removeComment(client, id) {
-  const { rowCount } = await client.query(
-    'UPDATE comments SET removed_at = now() WHERE id = $1 AND removed_at IS NULL',
-    [id],
-  );
-  return rowCount > 0;
-}

@@ -13,7 +13,7 @@ export class DatabaseUnavailableError extends Error {
   }
 }
 
-function rethrowClassified(error) {
+function rethrowClassifiedError(error) {
   const isQueryFault = error instanceof pg.DatabaseError && !UNAVAILABLE_SQL_STATE.test(error.code);
   throw isQueryFault ? error : new DatabaseUnavailableError(error);
 }
@@ -32,7 +32,7 @@ export function connectDatabase(
   pool.on('error', () => {});
 
   async function runWithClient(callback) {
-    const client = await pool.connect().catch(rethrowClassified);
+    const client = await pool.connect().catch(rethrowClassifiedError);
     try {
       const result = await callback(client);
       client.release();
@@ -45,7 +45,7 @@ export function connectDatabase(
   }
 
   return {
-    query: (query, values) => pool.query(query, values).catch(rethrowClassified),
+    query: (query, values) => pool.query(query, values).catch(rethrowClassifiedError),
     runWithClient,
     runTransaction: (callback) =>
       runWithClient(async (client) => {

@@ -32,12 +32,3 @@ export async function upsertLocations(client, locations, origin) {
     [JSON.stringify(locations), origin],
   );
 }
-
-/** Returns whether a listed location had this `id`. */
-export async function removeLocation(client, id) {
-  const { rowCount } = await client.query(
-    'UPDATE locations SET removed_at = now() WHERE id = $1 AND removed_at IS NULL',
-    [id],
-  );
-  return rowCount > 0;
-}

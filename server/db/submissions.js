@@ -42,13 +42,22 @@ export async function listPendingSubmissions(client, limit) {
   return { submissions: rows, totalCount: rows[0]?.totalCount ?? 0 };
 }
 
-/** Moves a pending submission to `reviewState` and returns it. Throws if it is not pending. */
+/** Returns the ids of the corrections that were rejected, or approved and then removed. */
+export async function listRefusedCorrectionIds(client) {
+  const { rows } = await client.query(
+    `SELECT id::text FROM submissions WHERE kind = 'correction' AND review_state = 'rejected'
+     UNION SELECT id FROM comments WHERE origin = 'submission' AND removed_at IS NOT NULL`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Moves a submission to `reviewState` and returns it. Throws if it is unknown or approved. */
 export async function markSubmissionReviewed(client, id, reviewState) {
   const { rows } = await client.query(
     `UPDATE submissions SET review_state = $2, reviewed_at = now()
-     WHERE id = $1 AND review_state = 'pending' RETURNING ${SUBMISSION_COLUMNS}`,
+     WHERE id = $1 AND review_state <> 'approved' RETURNING ${SUBMISSION_COLUMNS}`,
     [id, reviewState],
   );
-  if (rows.length === 0) throw new Error(`No pending submission has the id ${id}`);
+  if (rows.length === 0) throw new Error(`Submission ${id} does not exist or is already approved`);
   return rows[0];
 }

@@ -1,25 +1,25 @@
 import { AxiosError, create as createHttpClient } from 'axios';
-import { TravellerError } from '../utils/TravellerError.js';
+import { UserFacingError } from '../utils/UserFacingError.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
 
 function convertRequestError(error) {
   const { response } = error;
   if (error.code === AxiosError.ETIMEDOUT) {
-    return new TravellerError('timeout', 'The server took too long to answer.');
+    return new UserFacingError('timeout', 'The server took too long to answer.');
   }
   if (!response?.status)
-    return new TravellerError('unreachable', 'The server could not be reached.');
+    return new UserFacingError('unreachable', 'The server could not be reached.');
 
   const reason = response.data?.message;
   const message =
     typeof reason === 'string' ? reason : `The server answered with error ${response.status}.`;
-  if (response.status === 429) return new TravellerError('rate_limited', message);
-  return new TravellerError(response.status < 500 ? 'refused' : 'server_error', message);
+  if (response.status === 429) return new UserFacingError('rate_limited', message);
+  return new UserFacingError(response.status < 500 ? 'refused' : 'server_error', message);
 }
 
 /**
- * The calls to our server. Each rejects with a TravellerError whose code is 'unreachable',
+ * The calls to our server. Each rejects with a UserFacingError whose code is 'unreachable',
  * 'timeout', 'rate_limited', 'refused' (any other 4xx) or 'server_error'.
  */
 export function createServerApi(serverUrl) {
@@ -30,13 +30,13 @@ export function createServerApi(serverUrl) {
   });
 
   async function sendRequest(request) {
-    if (!serverUrl) throw new TravellerError('unreachable', 'This build has no server address.');
+    if (!serverUrl) throw new UserFacingError('unreachable', 'This build has no server address.');
     const { data } = await httpClient.request(request).catch((error) => {
       throw convertRequestError(error);
     });
     // A Wi-Fi sign-in page answers 200 to any request.
     if (typeof data === 'string' && data !== '') {
-      throw new TravellerError('unreachable', 'The server could not be reached.');
+      throw new UserFacingError('unreachable', 'The server could not be reached.');
     }
     return data;
   }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { FONT_ASSETS } from '../styles/fontAssets.js';
 import { formatCount } from '../utils/formatters.js';
-import { notifyTraveller } from '../utils/notifications.js';
+import { displayToast } from '../utils/displayToast.js';
 import { createAppStore } from './createAppStore.js';
 import { loadSavedState } from './loadSavedState.js';
 import { ServicesContext } from './ServicesContext.js';
@@ -33,7 +33,7 @@ export default function AppProvider({ deviceServices, children }) {
     SplashScreen.hide();
     if (loadResult.unreadableCount > 0) {
       const title = `${formatCount(loadResult.unreadableCount, 'saved item')} could not be read`;
-      notifyTraveller('error', title, 'Nothing was deleted, and everything else is loaded.');
+      displayToast('error', title, 'Nothing was deleted, and everything else is loaded.');
     }
   }, [isReady, loadResult]);
 

@@ -1,5 +1,5 @@
 // Saved data: one storage key per record, holding `{ format, value }`. See docs/data.md.
-import { TravellerError } from '../utils/TravellerError.js';
+import { UserFacingError } from '../utils/UserFacingError.js';
 
 const STORAGE_FORMAT = 1;
 const KEY_PREFIX = 'nightlot:';
@@ -43,7 +43,7 @@ export function createRecordStore(storage) {
         await write(KEY_PREFIX + key);
       } catch (cause) {
         const message = 'Nothing was changed. Your phone’s storage may be full.';
-        throw new TravellerError('storage_failed', message, { cause });
+        throw new UserFacingError('storage_failed', message, { cause });
       }
     });
     writeQueue = Promise.allSettled([result]);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import IconButton from './IconButton.js';
 import ConfirmModal from './modal/ConfirmModal.js';
 
-/** A bin button that calls `onDelete` after a confirmation. */
+/** An icon button that calls `onDelete` after a confirmation. */
 export default function DeleteButton({ itemName, title, message, onDelete }) {
   const [isConfirming, setIsConfirming] = useState(false);
 

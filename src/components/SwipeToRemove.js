@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { layout } from '../styles/layout.js';
@@ -16,9 +15,7 @@ function renderBackground() {
 }
 
 /** `onRemove` resolves to whether it succeeded. If it did not, the row slides back. */
-export default function SwipeToRemove({ onRemove, children }) {
-  const [isSwiping, setIsSwiping] = useState(false);
-
+export default function SwipeToRemove({ onRemove, onSwipingChange, children }) {
   async function handleOpen(direction, swipeable) {
     if (!(await onRemove())) swipeable.close();
   }
@@ -27,14 +24,12 @@ export default function SwipeToRemove({ onRemove, children }) {
     <Swipeable
       rightThreshold={REMOVE_THRESHOLD}
       renderRightActions={renderBackground}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={handleOpen}
       containerStyle={layout.listItem}
     >
       {children}
-      {/* Covers the row, so that the end of a swipe is not also a tap on it. */}
-      {isSwiping && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }

@@ -1,5 +1,5 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
-import { TravellerError } from '../utils/TravellerError.js';
+import { UserFacingError } from '../utils/UserFacingError.js';
 
 const UNEXPECTED_FAILURE = {
   code: 'unexpected',
@@ -15,7 +15,7 @@ export function createFeatureThunk(type, payloadCreator, options) {
         return await payloadCreator(argument, thunkApi);
       } catch (error) {
         return thunkApi.rejectWithValue(
-          error instanceof TravellerError
+          error instanceof UserFacingError
             ? { code: error.code, message: error.message }
             : { ...UNEXPECTED_FAILURE, detail: String(error) },
         );

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { notifyTraveller } from '../utils/notifications.js';
+import { displayToast } from '../utils/displayToast.js';
 
 /** Returns a function that dispatches a thunk, toasts its failure and resolves to its success. */
 export function useDispatchWithToast() {
@@ -8,7 +8,7 @@ export function useDispatchWithToast() {
   return useCallback(
     async (thunk, failureTitle) => {
       const { meta, payload } = await dispatch(thunk);
-      if (meta.rejectedWithValue) notifyTraveller('error', failureTitle, payload.message);
+      if (meta.rejectedWithValue) displayToast('error', failureTitle, payload.message);
       return meta.requestStatus === 'fulfilled';
     },
     [dispatch],

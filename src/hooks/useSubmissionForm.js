@@ -6,7 +6,7 @@ import { submissionSchema } from '@nightlot/domain/submission.js';
 import { selectIsOffline } from '../features/connection/connectionSlice.js';
 import { queueSubmission } from '../features/submissions/submissionsThunks.js';
 import { getLocalTimestamp } from '../utils/clock.js';
-import { notifyTraveller } from '../utils/notifications.js';
+import { displayToast } from '../utils/displayToast.js';
 import { useDispatchWithToast } from './useDispatchWithToast.js';
 import { useServices } from './useServices.js';
 
@@ -60,7 +60,7 @@ export function useSubmissionForm(initialValues) {
       const message = isOffline
         ? 'It is queued and will be sent when you are online.'
         : 'Other travellers will see it once it has been reviewed.';
-      notifyTraveller('success', 'Report saved. Thank you!', message);
+      displayToast('success', 'Report saved. Thank you!', message);
       setIsSaved(true);
     },
 

@@ -22,34 +22,34 @@ export default function CorrectionScreen({ route }) {
     address,
     comment: '',
   });
-  const [unconfirmed, setUnconfirmed] = useState(null);
+  const [unconfirmedSubmission, setUnconfirmedSubmission] = useState(null);
 
   function sendCorrection() {
     const submission = form.validateSubmission();
     if (!submission) return;
-    // Sending the prefilled status unasked would date an old report to this month.
+    // Sending the prefilled status unconfirmed would date an old report to this month.
     if (form.isStatusChosen || submission.status === 'unknown') form.saveSubmission(submission);
-    else setUnconfirmed(submission);
+    else setUnconfirmedSubmission(submission);
   }
 
   function sendWithStatus(confirmedStatus) {
-    setUnconfirmed(null);
-    form.saveSubmission({ ...unconfirmed, status: confirmedStatus });
+    setUnconfirmedSubmission(null);
+    form.saveSubmission({ ...unconfirmedSubmission, status: confirmedStatus });
   }
 
   const statusLabel = STATUS_CHOICE_LABELS[status].toLowerCase();
   return (
     <SubmissionForm title="Location Comment" form={form} onSend={sendCorrection}>
       <LocationHeading location={location} />
-      {unconfirmed && (
+      {unconfirmedSubmission && (
         <ConfirmModal
           title={`Still ${statusLabel}?`}
           message={`Confirm only if you know that overnight parking is ${statusLabel} here now.`}
           confirmLabel="Confirm"
           onConfirm={() => sendWithStatus(status)}
-          onClose={() => setUnconfirmed(null)}
+          onClose={() => setUnconfirmedSubmission(null)}
         >
-          {unconfirmed.comment !== '' && (
+          {unconfirmedSubmission.comment !== '' && (
             <Button
               variant="outline"
               label="Send only my comment"

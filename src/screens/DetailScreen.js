@@ -27,7 +27,7 @@ export default function DetailScreen({ route }) {
   return (
     <ScreenFrame
       title={`${location.city}, ${location.region}`}
-      headerAction={<FavouriteButton locationId={location.id} />}
+      headerAction={<FavouriteButton location={location} />}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.page}>
         <LocationHeading location={location} origin={origin} />

@@ -36,7 +36,7 @@ export default function ImportGpxScreen({ navigation }) {
           <EmptyMessage
             icon="alert-circle-outline"
             title={
-              error.code === 'gpx_refused'
+              error.code === 'invalid_gpx'
                 ? 'No route found in this file.'
                 : 'The file could not be opened.'
             }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ActiveRouteCard from '../components/map/ActiveRouteCard.js';
 import DirectoryMap from '../components/map/DirectoryMap.js';
@@ -21,7 +21,7 @@ export default function MapScreen() {
   return (
     <View style={layout.fill}>
       <MapHeader />
-      <View style={layout.fill}>
+      <View style={styles.mapArea}>
         <UnmountWhenDetached>
           <DirectoryMap />
         </UnmountWhenDetached>
@@ -32,3 +32,6 @@ export default function MapScreen() {
     </View>
   );
 }
+
+// On a short screen the map's notices can extend over the card below it.
+const styles = StyleSheet.create({ mapArea: { flex: 1, zIndex: 1 } });

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DUPLICATE_RADIUS_METERS } from '@nightlot/domain/submission.js';
+import Button from '../components/Button.js';
 import ChoiceField from '../components/ChoiceField.js';
 import LocationCard from '../components/location/LocationCard.js';
 import PinPicker from '../components/map/PinPicker.js';
@@ -32,7 +33,7 @@ export default function NewLocationScreen() {
   const [duplicates, setDuplicates] = useState([]);
   const closePrompt = () => setDuplicates([]);
 
-  function sendUnlessDuplicate() {
+  function submitLocation() {
     const submission = form.validateSubmission();
     if (!submission) return;
     const nearby = findNearestLocations(directory, submission, {
@@ -42,9 +43,14 @@ export default function NewLocationScreen() {
     else form.saveSubmission(submission);
   }
 
-  function sendAnyway() {
+  function submitDuplicateLocation() {
     closePrompt();
     form.saveSubmission(form.validateSubmission());
+  }
+
+  function submitAsCorrection({ id: locationId, name }) {
+    closePrompt();
+    form.saveSubmission({ ...form.validateSubmission(), kind: 'correction', locationId, name });
   }
 
   function openDuplicate(locationId) {
@@ -52,9 +58,10 @@ export default function NewLocationScreen() {
     openDetail(locationId);
   }
 
+  const hasReport = form.values.status !== 'unknown' || form.values.comment.trim() !== '';
   const pinError = form.getFieldProps('lat').error ?? form.getFieldProps('lon').error;
   return (
-    <SubmissionForm title="Add a location" form={form} onSend={sendUnlessDuplicate}>
+    <SubmissionForm title="Add a location" form={form} onSend={submitLocation}>
       <PinPicker point={form.values} error={pinError} onChange={form.changeValues} />
       <TextField
         isRequired
@@ -78,13 +85,22 @@ export default function NewLocationScreen() {
       {duplicates.length > 0 && (
         <ConfirmModal
           title="Did you mean…?"
-          message="This spot is already listed. Open it to add your report there."
+          message="A stop is already listed at this spot."
           confirmLabel="Send anyway"
-          onConfirm={sendAnyway}
+          onConfirm={submitDuplicateLocation}
           onClose={closePrompt}
         >
           {duplicates.map((location) => (
-            <LocationCard key={location.id} location={location} onOpen={openDuplicate} />
+            <Fragment key={location.id}>
+              <LocationCard location={location} onOpen={openDuplicate} />
+              {hasReport && (
+                <Button
+                  variant="outline"
+                  label="Add my report to this stop"
+                  onPress={() => submitAsCorrection(location)}
+                />
+              )}
+            </Fragment>
           ))}
         </ConfirmModal>
       )}

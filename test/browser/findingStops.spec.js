@@ -69,9 +69,18 @@ test('a search that matches only under another chip offers All', async ({ offlin
 });
 
 test('the nearest stop follows the traveller', async ({ offlineApp: app, context }) => {
-  await expect(app.getText('Nearest allowed to you')).toBeVisible();
   await context.setGeolocation({ latitude: 42, longitude: -103.9 });
   await expect(app.getByTestId('nearest-stop')).toContainText('Pairtown Outfitters');
+});
+
+test('the locate button returns from a chosen town to the traveller', async ({
+  offlineApp: app,
+}) => {
+  await app.tapButtons('List');
+  await app.searchList('moab');
+  await app.tapButtons('Stops near Moab, UT', 'Back', 'Show my position');
+  await expect(app.getText('Nearest allowed to you')).toBeVisible();
+  await expect(app.getButton(/^Welcome Mart,/)).toBeInViewport();
 });
 
 test('the List scrolls to its last row', async ({ driver, standInServer }) => {
@@ -91,7 +100,6 @@ test.describe('in an area with no allowed stop', () => {
   test.use({ geolocation: { latitude: 40, longitude: -101.05 } });
 
   test.beforeEach(async ({ offlineApp: app, page }) => {
-    await expect(app.getText('Nearest allowed to you')).toBeVisible();
     await app.getByTestId('map').hover();
     await page.mouse.wheel(0, -200);
     await app.getChip('Allowed').click();

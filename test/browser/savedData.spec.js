@@ -28,7 +28,7 @@ test('a favourite whose location is gone keeps its note and can be deleted', asy
   await app.tapButtons('Save', 'Back', 'Settings', 'Check for update', 'Back', 'Favourites');
   await expect(app.getText('Location no longer listed')).toBeVisible();
   await expect(app.getText('Level by the <b>fence</b>')).toBeVisible();
-  await app.tapButtons('Remove favourite');
+  await app.tapButtons('Remove favourite', 'Remove');
   await expect(app.getText('Tap the star on a location to save it.')).toBeVisible();
 });
 
@@ -61,6 +61,12 @@ test('an import says when it simplified the route', async ({ app }) => {
   await app.tapButtons('Import GPX');
   await app.chooseGpxFile(createGpxText(generateTrack(30_000, 1)));
   await expect(app.getText(/^Simplified from 30,000 points/)).toBeVisible();
+});
+
+test('an import warns when the file has no road shape', async ({ app }) => {
+  await app.tapButtons('Import GPX');
+  await app.chooseGpxFile(GPX_TEXT);
+  await expect(app.getText(/joined by straight lines, not roads/)).toBeVisible();
 });
 
 test('a route that cannot be saved says so and keeps the form', async ({ app, page }) => {

@@ -78,7 +78,7 @@ const STEPS_BY_SCREEN = {
 };
 
 /** Runs in the page. Returns the controls that are under 44 points or extend past its sides. */
-function findMisfitControls(controls) {
+function findUndersizedOrClippedControls(controls) {
   return controls
     .filter((control) => {
       const { width, height, left, right } = control.getBoundingClientRect();
@@ -104,9 +104,9 @@ for (const viewport of VIEWPORTS) {
         const controls = page.locator(
           'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=link]',
         );
-        expect(await controls.filter({ visible: true }).evaluateAll(findMisfitControls)).toEqual(
-          [],
-        );
+        expect(
+          await controls.filter({ visible: true }).evaluateAll(findUndersizedOrClippedControls),
+        ).toEqual([]);
         // The imagery page is someone else's, and its sandbox blocks axe.
         const { violations } = await new AxeBuilder({ page })
           .setLegacyMode()

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { readFileSync } from 'node:fs';
 import { resolveBundledDataset } from '@nightlot/data/resolveBundledDataset.js';
 import { METERS_PER_MILE } from '@nightlot/domain/geo.js';
-import { GpxRefusal } from '../../src/features/gpx/GpxRefusal.js';
+import { InvalidGpxError } from '../../src/features/gpx/InvalidGpxError.js';
 import { readGpxFile } from '../../src/features/gpx/readGpxFile.js';
 import { findCorridorStops } from '../../src/features/savedRoutes/findCorridorStops.js';
 import { decodePieces, encodePieces } from '../../src/features/savedRoutes/routePolylines.js';
@@ -18,7 +18,7 @@ for (const { file, name, points, pieces } of JSON.parse(
   readReferenceText('gpx', 'expected.json'),
 )) {
   if (points === 0) {
-    test(`${file} is refused`, () => assert.rejects(readSample(file), GpxRefusal));
+    test(`${file} is refused`, () => assert.rejects(readSample(file), InvalidGpxError));
     continue;
   }
   test(`${file} has its expected name, points and pieces`, async () => {

@@ -67,9 +67,10 @@ export function createDatasetFile({
   locations = [createLocation()],
   comments = [],
   version = 1,
+  refusedIds,
 } = {}) {
   return parseDatasetFile(
-    encodeDataset({ version, publishedAt: '2026-07-01', locations, comments }),
+    encodeDataset({ version, publishedAt: '2026-07-01', locations, comments, refusedIds }),
   );
 }
 

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import Leaflet from 'leaflet';
-import { use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Children, use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { LeafletMapContext, LeafletMarkerContext } from './contexts.js';
 import { createCoordinateEvent } from './leafletCoordinates.js';
@@ -21,7 +21,7 @@ export default function Marker({
   children,
 }) {
   const map = use(LeafletMapContext);
-  const hasCallout = Boolean(image && children);
+  const hasCallout = Boolean(image) && Children.toArray(children).length > 0;
   const isButton = hasCallout || Boolean(onPress);
   const [{ marker, content }] = useState(() => {
     const html = document.createElement('div');

@@ -10,7 +10,7 @@ import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
 import { useRouteRequest } from '../../hooks/useRouteRequest.js';
 import { layout } from '../../styles/layout.js';
 import { spacing } from '../../styles/theme.js';
-import { notifyTraveller } from '../../utils/notifications.js';
+import { displayToast } from '../../utils/displayToast.js';
 import AppText from '../AppText.js';
 import TextPromptModal from '../modal/TextPromptModal.js';
 import WeatherModal from '../modal/WeatherModal.js';
@@ -30,10 +30,10 @@ export default function ActionsSection({ location }) {
 
   async function startRoute() {
     if (isOffline) {
-      notifyTraveller('info', 'Route needs a connection', 'Open in maps app works offline.');
+      displayToast('info', 'Route needs a connection', 'Open in maps app works offline.');
     } else if (position) {
       const errorMessage = await showRoute({ from: position });
-      if (errorMessage) notifyTraveller('error', 'No route', errorMessage);
+      if (errorMessage) displayToast('error', 'No route', errorMessage);
     } else {
       setIsAskingForStart(true);
     }
@@ -46,7 +46,7 @@ export default function ActionsSection({ location }) {
 
   function startWebSearch() {
     if (isOffline)
-      notifyTraveller('info', 'Web Search needs a connection', 'Try again when you have a signal.');
+      displayToast('info', 'Web Search needs a connection', 'Try again when you have a signal.');
     else dispatchWithToast(searchWeb(location), 'Search not opened');
   }
 

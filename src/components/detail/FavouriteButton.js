@@ -1,29 +1,25 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  deleteFavourite,
-  saveFavourite,
-  selectFavourite,
-} from '../../features/favourites/favouritesSlice.js';
+import { saveFavourite, selectFavourite } from '../../features/favourites/favouritesSlice.js';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
+import { useFavouriteRemoval } from '../../hooks/useFavouriteRemoval.js';
 import { colors } from '../../styles/theme.js';
 import { getLocalTimestamp } from '../../utils/clock.js';
 import IconButton from '../IconButton.js';
 import ConfirmModal from '../modal/ConfirmModal.js';
 
-export default function FavouriteButton({ locationId }) {
+export default function FavouriteButton({ location: { id, name, city, region } }) {
   const dispatchWithToast = useDispatchWithToast();
-  const favourite = useSelector((state) => selectFavourite(state, locationId));
-  const [isConfirming, setIsConfirming] = useState(false);
+  const favourite = useSelector((state) => selectFavourite(state, id));
+  const { requestRemoval, confirmation } = useFavouriteRemoval(favourite);
 
   function addFavourite() {
-    const record = { locationId, note: '', createdAt: getLocalTimestamp() };
+    const record = {
+      locationId: id,
+      locationLabel: `${name}, ${city}, ${region}`,
+      note: '',
+      createdAt: getLocalTimestamp(),
+    };
     dispatchWithToast(saveFavourite(record), 'Favourite not saved');
-  }
-
-  function removeFavourite() {
-    setIsConfirming(false);
-    dispatchWithToast(deleteFavourite(locationId), 'Favourite not removed');
   }
 
   if (!favourite)
@@ -34,18 +30,9 @@ export default function FavouriteButton({ locationId }) {
         icon="star"
         label="Remove from favourites"
         color={colors.primary}
-        onPress={favourite.note ? () => setIsConfirming(true) : removeFavourite}
+        onPress={requestRemoval}
       />
-      {isConfirming && (
-        <ConfirmModal
-          isDestructive
-          title="Remove this favourite?"
-          message="Your note on it will be deleted too."
-          confirmLabel="Remove"
-          onConfirm={removeFavourite}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {confirmation && <ConfirmModal {...confirmation} />}
     </>
   );
 }

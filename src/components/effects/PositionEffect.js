@@ -10,7 +10,7 @@ import {
 import { checkPositionAccess } from '../../features/position/positionThunks.js';
 import { useIsForeground } from '../../hooks/useIsForeground.js';
 import { useServices } from '../../hooks/useServices.js';
-import { notifyTraveller } from '../../utils/notifications.js';
+import { displayToast } from '../../utils/displayToast.js';
 
 // No event reports that location was switched on from the quick settings.
 const ACCESS_POLL_INTERVAL_MS = 3000;
@@ -41,11 +41,7 @@ export default function PositionEffect() {
       maxAgeMs: MAX_POSITION_AGE_MS,
       onPosition: (point) => dispatch(positionReceived(point)),
       onError: () =>
-        notifyTraveller(
-          'error',
-          'Position unavailable',
-          'You can search for a town in List instead.',
-        ),
+        displayToast('error', 'Position unavailable', 'You can search for a town in List instead.'),
     });
     return () => {
       stopWatching();

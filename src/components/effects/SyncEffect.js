@@ -13,7 +13,10 @@ import {
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
 import { useIsForeground } from '../../hooks/useIsForeground.js';
 import { getCurrentMonth } from '../../utils/clock.js';
-import { notifyTraveller } from '../../utils/notifications.js';
+import { displayToast } from '../../utils/displayToast.js';
+
+// A weak signal can fail requests without the system ever reporting a disconnection.
+const FLUSH_INTERVAL_MS = 60_000;
 
 /** On launch, reconnection and return to the foreground: sends reports and checks for an update. */
 export default function SyncEffect() {
@@ -29,7 +32,11 @@ export default function SyncEffect() {
   }, [dispatch, isForeground]);
 
   useEffect(() => {
-    if (canSync && queuedCount > 0) dispatchWithToast(flushSubmissions(), 'Report not updated');
+    if (!canSync || queuedCount === 0) return undefined;
+    const flushQueue = () => dispatchWithToast(flushSubmissions(), 'Report not updated');
+    flushQueue();
+    const interval = setInterval(flushQueue, FLUSH_INTERVAL_MS);
+    return () => clearInterval(interval);
   }, [dispatchWithToast, canSync, queuedCount]);
 
   useEffect(() => {
@@ -38,7 +45,7 @@ export default function SyncEffect() {
       .unwrap()
       .catch(({ code, message }) => {
         // The traveller did not ask for this check, so an unreachable server is not reported.
-        if (code !== 'check_failed') notifyTraveller('error', 'Update failed', message);
+        if (code !== 'check_failed') displayToast('error', 'Update failed', message);
       });
   }, [dispatch, store, canSync]);
 

@@ -29,15 +29,12 @@ export default function EmptyListSection() {
           onPress={() => dispatch(statusChosen('all'))}
         />
       )}
+      <AppText variant="label">{`Around ${point.name ?? 'you'}`}</AppText>
       <NoResultsLinks
         point={point}
         onShowAllowed={({ id }) => openDetail(id)}
         onShowNearby={() => dispatch(searchChanged(''))}
       />
-      <AppText
-        variant="caption"
-        style={layout.centredText}
-      >{`Measured from ${point.name ?? 'you'}`}</AppText>
     </View>
   );
 }

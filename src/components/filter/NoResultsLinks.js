@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { CATEGORIES } from '@nightlot/domain/enums.js';
 import { selectDirectory } from '../../features/directory/directorySelectors.js';
 import {
-  countUnreportedNearby,
-  findNearestAllowed,
+  countNearbyUnreportedStops,
+  findNearestAllowedStop,
   UNREPORTED_RADIUS_METERS,
 } from '../../features/directory/nearbyLocations.js';
 import {
@@ -24,8 +25,8 @@ export default function NoResultsLinks({ point, isCompact, onShowAllowed, onShow
   const units = useSelector(selectUnits);
   const { nearestAllowed, unreportedCount } = useMemo(
     () => ({
-      nearestAllowed: findNearestAllowed(directory, point, { categories }),
-      unreportedCount: countUnreportedNearby(directory, point, categories),
+      nearestAllowed: findNearestAllowedStop(directory, point, { categories }),
+      unreportedCount: countNearbyUnreportedStops(directory, point, categories),
     }),
     [directory, point, categories],
   );
@@ -59,7 +60,7 @@ export default function NoResultsLinks({ point, isCompact, onShowAllowed, onShow
           onPress={showAllStatuses}
         />
       )}
-      {!nearestAllowed && (
+      {(!nearestAllowed || categories.length < CATEGORIES.length) && (
         <LinkRow
           icon="options-outline"
           isCompact={isCompact}

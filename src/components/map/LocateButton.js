@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { townDismissed } from '../../features/filter/filterSlice.js';
 import { openLocationSettings } from '../../features/handoffs/handoffsThunks.js';
 import { recentreRequested } from '../../features/map/mapSlice.js';
 import { selectStablePosition } from '../../features/position/positionSlice.js';
 import { checkPositionAccess } from '../../features/position/positionThunks.js';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
 import { colors } from '../../styles/theme.js';
-import { notifyTraveller } from '../../utils/notifications.js';
+import { displayToast } from '../../utils/displayToast.js';
 import IconButton from '../IconButton.js';
 import ConfirmModal from '../modal/ConfirmModal.js';
 
@@ -27,15 +28,16 @@ export default function LocateButton() {
   const position = useSelector(selectStablePosition);
   const [blockedAccess, setBlockedAccess] = useState(null);
 
-  async function locateTraveller() {
+  async function centreOnPosition() {
     const { payload: access } = await dispatch(checkPositionAccess({ shouldPrompt: true }));
     if (access !== 'granted') {
       setBlockedAccess(access === 'services_off' ? access : 'denied');
       return;
     }
+    dispatch(townDismissed());
     dispatch(recentreRequested());
     if (!position)
-      notifyTraveller('info', 'Finding your position', 'With no signal this can take a minute.');
+      displayToast('info', 'Finding your position', 'With no signal this can take a minute.');
   }
 
   function openSettings() {
@@ -50,7 +52,7 @@ export default function LocateButton() {
         icon="locate"
         label="Show my position"
         color={position ? colors.position : colors.textSecondary}
-        onPress={locateTraveller}
+        onPress={centreOnPosition}
       />
       {blockedAccess && (
         <ConfirmModal

@@ -40,7 +40,7 @@ export default function MapHeader() {
 
 const styles = StyleSheet.create({
   header: {
-    zIndex: 1,
+    zIndex: 2,
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     marginBottom: -CHIP_CARD_OVERHANG,

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeStatusWithCaveats } from '../../features/directory/statusText.js';
-import { selectNearestAllowed, selectReferencePoint } from '../../features/map/mapSelectors.js';
+import { selectNearestAllowedStop, selectReferencePoint } from '../../features/map/mapSelectors.js';
 import { selectUnits } from '../../features/settings/settingsSlice.js';
 import { useDirectorySelector } from '../../hooks/useDirectorySelector.js';
 import { useOpenDetail } from '../../hooks/useOpenDetail.js';
 import { layout } from '../../styles/layout.js';
-import { tones } from '../../styles/theme.js';
+import { colors, tones } from '../../styles/theme.js';
 import { formatDistanceAndDirection } from '../../utils/formatters.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
@@ -15,7 +15,7 @@ import Touchable from '../Touchable.js';
 
 export default function NearestStopCard() {
   const openDetail = useOpenDetail();
-  const location = useDirectorySelector(selectNearestAllowed);
+  const location = useDirectorySelector(selectNearestAllowedStop);
   const point = useSelector(selectReferencePoint);
   const units = useSelector(selectUnits);
 
@@ -34,7 +34,8 @@ export default function NearestStopCard() {
     <View testID="nearest-stop" style={layout.footerBar}>
       <Touchable onPress={openLocation} style={layout.fill}>
         <AppText
-          variant="caption"
+          variant="badge"
+          color={colors.primary}
           isCompact
           numberOfLines={1}
         >{`Nearest allowed to ${point.name ?? 'you'}`}</AppText>

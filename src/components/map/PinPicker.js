@@ -5,7 +5,7 @@ import { MAP_VIEW_OPTIONS, Z_INDEXES } from '../../constants/mapOptions.js';
 import { TARGET_IMAGE } from '../../constants/pinImages.js';
 import { selectIsOffline } from '../../features/connection/connectionSlice.js';
 import { convertToPoint, fitRegionAround } from '../../features/map/mapGeometry.js';
-import { regionSchema } from '../../features/map/mapSlice.js';
+import { regionSchema, selectRegion } from '../../features/map/mapSlice.js';
 import { selectPosition } from '../../features/position/positionSlice.js';
 import { useServices } from '../../hooks/useServices.js';
 import { colors, radii, spacing } from '../../styles/theme.js';
@@ -19,7 +19,11 @@ export default function PinPicker({ point, error, onChange }) {
   const mapRef = useRef(null);
   const position = useSelector(selectPosition);
   const isOffline = useSelector(selectIsOffline);
-  const [initialRegion] = useState(() => fitRegionAround(point, []));
+  const mapRegion = useSelector(selectRegion);
+  // A pin that is not at the traveller's position is at the Map's centre, and keeps the Map's view.
+  const [initialRegion] = useState(() =>
+    point.lat === position?.lat ? fitRegionAround(point, []) : mapRegion,
+  );
   const [region, setRegion] = useState(initialRegion);
 
   const movePin = ({ nativeEvent }) => onChange(convertToPoint(nativeEvent.coordinate));

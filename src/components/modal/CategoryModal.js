@@ -16,13 +16,13 @@ import BaseModal from './BaseModal.js';
 
 export default function CategoryModal({ onClose }) {
   const dispatch = useDispatch();
-  const [chosen, setChosen] = useState(useSelector(selectCategories));
+  const [chosenCategories, setChosenCategories] = useState(useSelector(selectCategories));
 
   function toggleCategory(category) {
-    setChosen(
-      chosen.includes(category)
-        ? chosen.filter((other) => other !== category)
-        : [...chosen, category],
+    setChosenCategories(
+      chosenCategories.includes(category)
+        ? chosenCategories.filter((other) => other !== category)
+        : [...chosenCategories, category],
     );
   }
 
@@ -39,7 +39,7 @@ export default function CategoryModal({ onClose }) {
         onPress={() => applyCategories(CATEGORIES)}
         style={layout.fill}
       />
-      <Button label="Apply" onPress={() => applyCategories(chosen)} style={layout.fill} />
+      <Button label="Apply" onPress={() => applyCategories(chosenCategories)} style={layout.fill} />
     </>
   );
 
@@ -47,7 +47,7 @@ export default function CategoryModal({ onClose }) {
     <BaseModal isSheet title="Categories" actions={actions} onClose={onClose}>
       <View>
         {CATEGORIES.map((category) => {
-          const isChosen = chosen.includes(category);
+          const isChosen = chosenCategories.includes(category);
           return (
             <Touchable
               key={category}

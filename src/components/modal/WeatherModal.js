@@ -16,8 +16,8 @@ export default function WeatherModal({ location: { city, lat, lon }, onClose }) 
 
   useEffect(() => {
     if (!isOffline) dispatch(requestWeather({ lat, lon }));
-    return () => dispatch(clearWeather());
   }, [dispatch, isOffline, lat, lon]);
+  useEffect(() => () => dispatch(clearWeather()), [dispatch]);
 
   function renderContent() {
     if (forecast) return <ForecastSection forecast={forecast} />;

@@ -65,6 +65,12 @@ export default function RouteDraftForm({ draft }) {
         {draft.skippedPointCount > 0 && (
           <Notice>{`Left out ${formatCount(draft.skippedPointCount, 'point')} with no valid position.`}</Notice>
         )}
+        {draft.isSparse && (
+          <Notice>
+            These points are far apart and will be joined by straight lines, not roads. Export the
+            trip as a track to follow the roads.
+          </Notice>
+        )}
         <ChoiceField
           label="Corridor width"
           hint="Stops up to this far from the route are listed."

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectDatasetMeta, selectDatasetUpdate } from '../../features/dataset/datasetSlice.js';
 import { updateDataset } from '../../features/dataset/datasetThunks.js';
 import { formatCount, formatDate } from '../../utils/formatters.js';
-import { notifyTraveller } from '../../utils/notifications.js';
+import { displayToast } from '../../utils/displayToast.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ProgressBar from '../ProgressBar.js';
@@ -17,13 +17,13 @@ export default function DatabaseSection() {
   async function checkForUpdate() {
     try {
       const isUpdated = await dispatch(updateDataset()).unwrap();
-      notifyTraveller(
+      displayToast(
         'success',
         isUpdated ? 'Database updated' : 'Up to date',
         'You have the newest reports.',
       );
     } catch (error) {
-      notifyTraveller('error', 'Update failed', error.message);
+      displayToast('error', 'Update failed', error.message);
     }
   }
 

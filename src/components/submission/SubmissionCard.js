@@ -5,6 +5,7 @@ import { selectIsOnline } from '../../features/connection/connectionSlice.js';
 import { selectSendingId } from '../../features/submissions/deliverySlice.js';
 import { deleteSubmission } from '../../features/submissions/submissionsSlice.js';
 import { flushSubmissions, queueSubmission } from '../../features/submissions/submissionsThunks.js';
+import { useDirectorySelector } from '../../hooks/useDirectorySelector.js';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast.js';
 import { layout } from '../../styles/layout.js';
 import { colors, tones } from '../../styles/theme.js';
@@ -32,6 +33,9 @@ export default function SubmissionCard({ submission }) {
   const { id, kind, name, status, comment, createdAt, error } = submission;
   const state = isSending ? 'sending' : submission.state;
   const { label, tone, note } = STATE_DISPLAYS[state];
+  const isRefusedInReview = useDirectorySelector((rootState, dataset) =>
+    dataset.refusedIds.includes(id),
+  );
   const canRetry = state === 'failed' || (state === 'queued' && isOnline);
 
   function retrySubmission() {
@@ -57,7 +61,7 @@ export default function SubmissionCard({ submission }) {
       {comment !== '' && <AppText>{comment}</AppText>}
       <View style={layout.row}>
         <AppText variant="secondary" color={error ? colors.error : undefined} style={layout.fill}>
-          {error ?? note}
+          {error ?? (isRefusedInReview ? 'Reviewed, and not published.' : note)}
         </AppText>
         {canRetry && <Button isCompact variant="outline" label="Retry" onPress={retrySubmission} />}
         {!isSending && (

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { datasetMetaSchema } from '@nightlot/domain/datasetMeta.js';
-import { TravellerError } from '../../utils/TravellerError.js';
+import { UserFacingError } from '../../utils/UserFacingError.js';
 import { selectIsOffline } from '../connection/connectionSlice.js';
 import { createFeatureThunk } from '../createFeatureThunk.js';
 import { decodeMatchingDataset, downloadDataset, getDatasetFileName } from './downloadDataset.js';
@@ -47,7 +47,7 @@ export const loadDataset = createFeatureThunk('dataset/load', async (_, { dispat
 
 async function fetchLatestDataset(api) {
   const reply = await api.fetchLatestDataset().catch((cause) => {
-    throw new TravellerError('check_failed', cause.message, { cause });
+    throw new UserFacingError('check_failed', cause.message, { cause });
   });
   const latest = latestDatasetSchema.parse(reply);
   return { ...latest, url: api.resolveUrl(latest.url) };
@@ -58,7 +58,7 @@ export const updateDataset = createFeatureThunk(
   'dataset/update',
   async (_, { dispatch, getState, extra: { api, records, datasetFiles } }) => {
     if (selectIsOffline(getState())) {
-      throw new TravellerError('check_failed', 'Checking for an update needs a connection.');
+      throw new UserFacingError('check_failed', 'Checking for an update needs a connection.');
     }
     const latest = await fetchLatestDataset(api);
     dispatch(updateCheckRecorded(Date.now()));

@@ -1,7 +1,7 @@
 import { decodeDataset, UnknownDatasetFormatError } from '@nightlot/domain/dataset.js';
 import { createDatasetMeta } from '@nightlot/domain/datasetMeta.js';
 import { runInTimeSlices } from '../../utils/scheduling.js';
-import { TravellerError } from '../../utils/TravellerError.js';
+import { UserFacingError } from '../../utils/UserFacingError.js';
 import { computeSha256 } from './computeSha256.js';
 
 export const STALL_TIMEOUT_MS = 20_000;
@@ -37,7 +37,7 @@ async function downloadWithStallTimeout(files, url, fileName, onBytesWritten) {
       },
     });
   } catch (cause) {
-    throw new TravellerError('download_failed', DOWNLOAD_FAILED_MESSAGE, { cause });
+    throw new UserFacingError('download_failed', DOWNLOAD_FAILED_MESSAGE, { cause });
   } finally {
     clearTimeout(stallTimer);
   }
@@ -56,12 +56,12 @@ export async function downloadDataset(files, latest, onProgress) {
   const sha256 = await runInTimeSlices(computeSha256(bytes), (fraction) =>
     onProgress((1 + fraction) / 2),
   );
-  if (sha256 !== latest.sha256) throw new TravellerError('hash_mismatch', DAMAGED_MESSAGE);
+  if (sha256 !== latest.sha256) throw new UserFacingError('hash_mismatch', DAMAGED_MESSAGE);
   try {
     return decodeMatchingDataset(bytes, latest);
   } catch (cause) {
     throw cause instanceof UnknownDatasetFormatError
-      ? new TravellerError('unknown_format', 'Update the Nightlot app to get the new database.')
-      : new TravellerError('invalid_dataset', DAMAGED_MESSAGE, { cause });
+      ? new UserFacingError('unknown_format', 'Update the Nightlot app to get the new database.')
+      : new UserFacingError('invalid_dataset', DAMAGED_MESSAGE, { cause });
   }
 }

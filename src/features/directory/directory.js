@@ -44,15 +44,22 @@ export function findLocation(directory, id) {
   return index === -1 ? null : getLocation(directory, index);
 }
 
-/** Returns a directory in which the unpublished ones of `ownComments` (newest first) count too. */
+/** Returns a directory in which `ownComments` (newest first) count until they are reviewed. */
 export function applyOwnComments(directory, ownComments) {
   const ownCommentsByIndex = new Map();
   for (const comment of ownComments) {
     const index = findLocationIndex(directory, comment.locationId);
     const isPublished = directory.dataset.comments.id.includes(comment.id);
-    if (index === -1 || isPublished) continue;
+    const isRefused = directory.dataset.refusedIds.includes(comment.id);
+    if (index === -1 || isPublished || isRefused) continue;
     const newerComments = ownCommentsByIndex.get(index) ?? [];
-    ownCommentsByIndex.set(index, [...newerComments, { ...comment, isOwn: true }]);
+    // A traveller's reports within one month are one report: the last.
+    const isSuperseded = newerComments.some(
+      (newer) => newer.status && newer.month === comment.month,
+    );
+    if (isSuperseded && comment.text === '') continue;
+    const status = isSuperseded ? null : comment.status;
+    ownCommentsByIndex.set(index, [...newerComments, { ...comment, status, isOwn: true }]);
   }
   const updated = { ...directory, ownCommentsByIndex, statusCodes: directory.statusCodes.slice() };
   for (const index of ownCommentsByIndex.keys()) {

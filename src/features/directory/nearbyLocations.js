@@ -53,19 +53,19 @@ export function findNearestLocations(directory, origin, criteria) {
 }
 
 /** Returns the nearest `limit` locations that pass the status chip and the categories. */
-export function findNearestPassing(directory, origin, { status, categories }, limit) {
+export function findNearestFilteredStops(directory, origin, { status, categories }, limit) {
   const statuses = status === 'all' ? STATUSES : [status];
   return findNearestLocations(directory, origin, { statuses, categories, limit });
 }
 
-export function findNearestAllowed(directory, origin, criteria) {
+export function findNearestAllowedStop(directory, origin, criteria) {
   return (
     findNearestLocations(directory, origin, { ...criteria, statuses: ['allowed'], limit: 1 })[0] ??
     null
   );
 }
 
-export function countUnreportedNearby(directory, origin, categories) {
+export function countNearbyUnreportedStops(directory, origin, categories) {
   const criteria = { statuses: ['unknown'], categories, maxMeters: UNREPORTED_RADIUS_METERS };
   return findNearestIndexes(directory, origin, criteria).length;
 }
@@ -79,6 +79,6 @@ export function findAlternatives(directory, location) {
     excludedIndex,
   });
   if (alternatives.some(({ status }) => status === 'allowed')) return alternatives;
-  const nearestAllowed = findNearestAllowed(directory, location, { excludedIndex });
+  const nearestAllowed = findNearestAllowedStop(directory, location, { excludedIndex });
   return nearestAllowed ? [...alternatives, nearestAllowed] : alternatives;
 }

@@ -16,6 +16,8 @@ export const {
   selectId: ({ locationId }) => locationId,
   schema: z.object({
     locationId: z.string(),
+    // Identifies the location once an update has removed it.
+    locationLabel: z.string(),
     note: z.string(),
     createdAt: z.iso.datetime({ offset: true }),
   }),

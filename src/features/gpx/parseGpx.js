@@ -1,5 +1,5 @@
 import { decodeXML } from 'entities/decode';
-import { GpxRefusal } from './GpxRefusal.js';
+import { InvalidGpxError } from './InvalidGpxError.js';
 
 // Matches the start of a comment or CDATA section, or a tag that affects the result. No part can
 // run past the next "<", which keeps the scan linear.
@@ -78,7 +78,7 @@ function* scanDocument(text) {
       continue;
     }
     const parent = openElements[openElements.length - 1];
-    if (!parent && (element !== 'gpx' || closingSlash)) throw new GpxRefusal('not_gpx');
+    if (!parent && (element !== 'gpx' || closingSlash)) throw new InvalidGpxError('not_gpx');
 
     if (closingSlash) {
       if (element === 'gpx') return content;
@@ -93,13 +93,13 @@ function* scanDocument(text) {
     }
   }
   const hasRootTag = /<(\w+:)?gpx[\s>]/.test(text);
-  throw new GpxRefusal(hasRootTag ? 'truncated' : 'not_gpx');
+  throw new InvalidGpxError(hasRootTag ? 'truncated' : 'not_gpx');
 }
 
 /**
  * A generator that yields the fraction of `text` scanned, and returns
  * `{ name, pieces, skippedPointCount }`; `name` is null if the file has none.
- * It throws only GpxRefusal.
+ * It throws only InvalidGpxError.
  */
 export function* parseGpx(text) {
   const content = yield* scanDocument(text);
@@ -109,7 +109,7 @@ export function* parseGpx(text) {
   const usesTracks = trackPieces.length > 0;
   const pieces = usesTracks ? trackPieces : routePieces;
   if (pieces.length === 0)
-    throw new GpxRefusal(content.hasWaypoints ? 'only_waypoints' : 'no_points');
+    throw new InvalidGpxError(content.hasWaypoints ? 'only_waypoints' : 'no_points');
 
   const { documentName, trackName, routeName, skippedPointCount } = content;
   const name = documentName || (usesTracks ? trackName || routeName : routeName || trackName);

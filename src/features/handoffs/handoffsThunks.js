@@ -1,4 +1,4 @@
-import { TravellerError } from '../../utils/TravellerError.js';
+import { UserFacingError } from '../../utils/UserFacingError.js';
 import { createFeatureThunk } from '../createFeatureThunk.js';
 import { createMapsUrl, createPhoneUrl, fillUrlTemplate } from './handoffUrls.js';
 
@@ -6,12 +6,12 @@ const NO_BROWSER_MESSAGE = 'No browser is installed.';
 
 function openUrl(links, url, failureMessage) {
   return links.openUrl(url).catch((cause) => {
-    throw new TravellerError('open_failed', failureMessage, { cause });
+    throw new UserFacingError('open_failed', failureMessage, { cause });
   });
 }
 
 function requireSetting(value) {
-  if (!value) throw new TravellerError('not_configured', 'This is not set up in this build.');
+  if (!value) throw new UserFacingError('not_configured', 'This is not set up in this build.');
   return value;
 }
 

@@ -59,8 +59,8 @@ function createCluster({ indexes, sumX, sumY, allowedCount }) {
   return { indexes, allowedCount, x: sumX / indexes.length, y: sumY / indexes.length };
 }
 
-/** Markers of adjacent cells can overlap. The larger cluster absorbs the smaller and stays put. */
-function mergeOverlapping(clusters, minDistance) {
+/** Markers of adjacent cells can overlap. A merged cluster keeps the larger one's coordinates. */
+function mergeOverlappingClusters(clusters, minDistance) {
   const merged = [];
   for (const cluster of clusters.sort((a, b) => b.indexes.length - a.indexes.length)) {
     const neighbour = merged.find(
@@ -83,7 +83,7 @@ function mergeOverlapping(clusters, minDistance) {
 export function clusterLocations(directory, indexes, region) {
   const grid = createGrid(region);
   const clusters = groupByCell(directory, indexes, grid).map(createCluster);
-  return mergeOverlapping(clusters, grid.cellSize * MERGE_DISTANCE_CELLS).map(
+  return mergeOverlappingClusters(clusters, grid.cellSize * MERGE_DISTANCE_CELLS).map(
     ({ x, y, ...members }) => ({ ...members, lat: unprojectLatitude(y), lon: x }),
   );
 }

@@ -5,7 +5,7 @@ import {
   selectFilteredIndexes,
   selectOrigin,
 } from '../directory/directorySelectors.js';
-import { findNearestAllowed } from '../directory/nearbyLocations.js';
+import { findNearestAllowedStop } from '../directory/nearbyLocations.js';
 import { selectCategories } from '../filter/filterSlice.js';
 import { selectPosition } from '../position/positionSlice.js';
 import { clusterLocations } from './clusterLocations.js';
@@ -52,7 +52,7 @@ export const selectViewReferencePoint = (state) =>
 export const selectNewLocationPoint = (state) =>
   selectPointInViewOrCentre(state, selectPosition(state));
 
-export const selectNearestAllowed = createLatestSelector(
+export const selectNearestAllowedStop = createLatestSelector(
   [selectDirectory, selectReferencePoint, selectCategories],
-  (directory, point, categories) => findNearestAllowed(directory, point, { categories }),
+  (directory, point, categories) => findNearestAllowedStop(directory, point, { categories }),
 );

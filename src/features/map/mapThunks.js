@@ -1,7 +1,7 @@
 import { computeBounds, computeHaversineMeters } from '@nightlot/domain/geo.js';
 import { createFeatureThunk } from '../createFeatureThunk.js';
 import { selectDirectory, selectFilter } from '../directory/directorySelectors.js';
-import { findNearestPassing } from '../directory/nearbyLocations.js';
+import { findNearestFilteredStops } from '../directory/nearbyLocations.js';
 import { getClusterBounds } from './clusterLocations.js';
 import { fitRegion, fitRegionAround } from './mapGeometry.js';
 import { regionChanged, regionRequested, regionSchema } from './mapSlice.js';
@@ -25,7 +25,12 @@ export const saveMapRegion = createFeatureThunk('map/save', (region, { extra }) 
 export function frameNearestStops(point) {
   return (dispatch, getState, { activeDataset }) => {
     const directory = selectDirectory(getState(), activeDataset.current);
-    const stops = findNearestPassing(directory, point, selectFilter(getState()), FRAMED_STOP_COUNT);
+    const stops = findNearestFilteredStops(
+      directory,
+      point,
+      selectFilter(getState()),
+      FRAMED_STOP_COUNT,
+    );
     dispatch(regionRequested(fitRegionAround(point, stops)));
   };
 }

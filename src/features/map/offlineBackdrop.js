@@ -9,7 +9,7 @@ const MAX_TOWN_LABEL_COUNT = 6;
 const MIN_BORDER_SPAN = 1 / 8;
 const MIN_BORDER_POINT_SPACING = 1 / 40;
 
-const thinnedLinesByBorder = new WeakMap();
+const decimatedLinesByBorder = new WeakMap();
 
 function getGridStep({ longitudeDelta }) {
   return 2 ** Math.ceil(Math.log2(longitudeDelta / MAX_GRID_CELLS_ACROSS));
@@ -37,7 +37,7 @@ export function createGridLines(region) {
   const step = getGridStep(region);
   const parallels = listMultiples(step, south, north).map((lat) => ({
     key: `lat ${lat}`,
-    // The midpoint stops a line wider than 180 degrees from taking the short way round.
+    // The midpoint stops a line wider than 180 degrees from crossing the antimeridian.
     coordinates: convertToCoordinates([west, (west + east) / 2, east].map((lon) => [lat, lon])),
   }));
   const meridians = listMultiples(step, west, east).map((lon) => ({
@@ -47,25 +47,26 @@ export function createGridLines(region) {
   return [...parallels, ...meridians];
 }
 
-function thinPoints(points, minSpacing) {
-  const kept = [points[0]];
+function decimatePoints(points, minSpacing) {
+  const retainedPoints = [points[0]];
   for (const point of points.slice(1, -1)) {
-    const [lat, lon] = kept.at(-1);
-    if (Math.abs(point[0] - lat) + Math.abs(point[1] - lon) >= minSpacing) kept.push(point);
+    const [lat, lon] = retainedPoints.at(-1);
+    if (Math.abs(point[0] - lat) + Math.abs(point[1] - lon) >= minSpacing)
+      retainedPoints.push(point);
   }
-  return [...kept, points.at(-1)];
+  return [...retainedPoints, points.at(-1)];
 }
 
 /** Cached per zoom step, so that a pan does not send the native map the same line again. */
 function getBorderCoordinates(border, step) {
-  if (thinnedLinesByBorder.get(border)?.step !== step) {
-    const points = thinPoints(
+  if (decimatedLinesByBorder.get(border)?.step !== step) {
+    const points = decimatePoints(
       polylineCodec.decode(border.polyline),
       step * MIN_BORDER_POINT_SPACING,
     );
-    thinnedLinesByBorder.set(border, { step, coordinates: convertToCoordinates(points) });
+    decimatedLinesByBorder.set(border, { step, coordinates: convertToCoordinates(points) });
   }
-  return thinnedLinesByBorder.get(border).coordinates;
+  return decimatedLinesByBorder.get(border).coordinates;
 }
 
 /** Returns `{ key, coordinates }` for the `borders` near `region` that are large enough to see. */

@@ -40,7 +40,7 @@ function createPath(pieces) {
 
 /**
  * A sphere that contains the path from vertex `first` to `last`: no point of it is farther from
- * the middle vertex than the path is long. Its halves are created when a search first needs them.
+ * the middle vertex than the path is long. Its children are created when a search first needs them.
  */
 function createNode({ vertices, pathAngles }, first, last) {
   const middle = Math.floor((first + last) / 2);
@@ -48,10 +48,10 @@ function createNode({ vertices, pathAngles }, first, last) {
     pathAngles[middle] - pathAngles[first],
     pathAngles[last] - pathAngles[middle],
   );
-  return { first, middle, last, centre: vertices[middle], radius, halves: null };
+  return { first, middle, last, centre: vertices[middle], radius, children: null };
 }
 
-function considerSegment(path, segment, point, nearest) {
+function updateNearestSegment(path, segment, point, nearest) {
   if (path.gapSegments.has(segment)) return;
   const { chord, angleAlong } = projectOntoSegment(
     point,
@@ -65,15 +65,15 @@ function considerSegment(path, segment, point, nearest) {
 /** Branch and bound: updates `nearest` with the segment under `node` that is nearest to `point`. */
 function searchNode(path, node, point, nearest) {
   if (node.last - node.first === 1) {
-    considerSegment(path, node.first, point, nearest);
+    updateNearestSegment(path, node.first, point, nearest);
     return;
   }
-  node.halves ??= {
+  node.children ??= {
     left: createNode(path, node.first, node.middle),
     right: createNode(path, node.middle, node.last),
   };
-  const { left, right } = node.halves;
-  // By the triangle inequality, nothing in a half is nearer than its bound.
+  const { left, right } = node.children;
+  // By the triangle inequality, nothing in a child is nearer than its bound.
   const leftBound = getChord(point, left.centre) - left.radius - TIE_TOLERANCE;
   const rightBound = getChord(point, right.centre) - right.radius - TIE_TOLERANCE;
   const isLeftFirst = leftBound <= rightBound;

@@ -1,6 +1,6 @@
 import { waitMilliseconds } from '../../utils/scheduling.js';
 
-export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 /**
  * Calls `post` until it succeeds, is refused or has been retried three times.

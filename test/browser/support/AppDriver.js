@@ -19,7 +19,11 @@ export class AppDriver {
 
   async restart() {
     await this.page.goto(this.previewUrl);
-    await expect(this.getButton('List')).toBeVisible();
+    const permission = await this.page.evaluate(
+      async () => (await navigator.permissions.query({ name: 'geolocation' })).state,
+    );
+    const origin = permission === 'granted' ? 'you' : 'the map centre';
+    await expect(this.getText(`Nearest allowed to ${origin}`)).toBeVisible();
   }
 
   setOffline(isOffline) {

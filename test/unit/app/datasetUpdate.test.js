@@ -24,20 +24,20 @@ const getActiveVersions = ({ select }) => [
   select(selectStatusCounts).all,
 ];
 
-/** A phone whose storage and files outlive each `launch`. The server offers `phone.offered`. */
+/** A phone whose storage and files outlive each `launch`. The server offers `phone.latestFile`. */
 function createPhone() {
   const files = new Map();
-  const phone = { files, storage: createMemoryStorage(), offered: createVersion(2) };
+  const phone = { files, storage: createMemoryStorage(), latestFile: createVersion(2) };
   phone.datasetFiles = {
     downloadFile: async (url, name) =>
-      files.set(name, new TextEncoder().encode(phone.offered.text)),
+      files.set(name, new TextEncoder().encode(phone.latestFile.text)),
     readFile: async (name) => files.get(name) ?? Promise.reject(new Error('ENOENT')),
     async deleteFilesExcept(retainedName) {
       for (const name of files.keys()) if (name !== retainedName) files.delete(name);
     },
   };
   const api = {
-    fetchLatestDataset: async () => ({ ...phone.offered.meta, url: '/file' }),
+    fetchLatestDataset: async () => ({ ...phone.latestFile.meta, url: '/file' }),
     resolveUrl: (url) => url,
   };
   phone.launch = (bundledVersion = 1) =>
@@ -55,12 +55,12 @@ async function createUpdatedPhone() {
   const phone = createPhone();
   const app = await phone.launch();
   await app.dispatch(updateDataset()).unwrap();
-  phone.offered = createVersion(3);
+  phone.latestFile = createVersion(3);
   return { phone, app };
 }
 
-function offerText(phone, text) {
-  phone.offered = { text, meta: { ...phone.offered.meta, sha256: hash('sha256', text) } };
+function setLatestDatasetText(phone, text) {
+  phone.latestFile = { text, meta: { ...phone.latestFile.meta, sha256: hash('sha256', text) } };
 }
 
 test('the sliced hash equals Node’s', () => {
@@ -79,7 +79,7 @@ test('an update takes effect without a restart', async () => {
 test('an update deletes the previous file', async () => {
   const { phone, app } = await createUpdatedPhone();
   await app.dispatch(updateDataset()).unwrap();
-  assert.deepEqual([...phone.files.keys()], [`${phone.offered.meta.sha256}.json`]);
+  assert.deepEqual([...phone.files.keys()], [`${phone.latestFile.meta.sha256}.json`]);
 });
 
 test('an older offered version is not installed', async () => {
@@ -99,22 +99,22 @@ test('an unreadable downloaded dataset falls back to the bundled one', async () 
 });
 
 const FAULTS = [
-  ['a wrong hash', 'hash_mismatch', (phone) => (phone.offered.meta.sha256 = '0'.repeat(64))],
+  ['a wrong hash', 'hash_mismatch', (phone) => (phone.latestFile.meta.sha256 = '0'.repeat(64))],
   [
     'a cut download',
     'hash_mismatch',
-    (phone) => (phone.offered.text = phone.offered.text.slice(0, 99)),
+    (phone) => (phone.latestFile.text = phone.latestFile.text.slice(0, 99)),
   ],
   [
     'a full disk',
     'download_failed',
     (phone) => (phone.datasetFiles.downloadFile = () => Promise.reject(new Error('ENOSPC'))),
   ],
-  ['an unknown format', 'unknown_format', (phone) => offerText(phone, '{"format":2}')],
+  ['an unknown format', 'unknown_format', (phone) => setLatestDatasetText(phone, '{"format":2}')],
   [
     'a file that differs from its meta',
     'invalid_dataset',
-    (phone) => offerText(phone, createVersion(4).text),
+    (phone) => setLatestDatasetText(phone, createVersion(4).text),
   ],
 ];
 for (const [description, code, injectFault] of FAULTS) {

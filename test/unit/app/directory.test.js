@@ -6,7 +6,7 @@ import {
   selectListIndexes,
 } from '../../../src/features/directory/directorySelectors.js';
 import {
-  countUnreportedNearby,
+  countNearbyUnreportedStops,
   findAlternatives,
 } from '../../../src/features/directory/nearbyLocations.js';
 import { searchChanged } from '../../../src/features/filter/filterSlice.js';
@@ -101,5 +101,8 @@ test('an allowed stop is not its own alternative', async () => {
 
 test('unreported stops are counted within 25 miles', async () => {
   const directory = (await launchStore({ datasetFile })).select(selectDirectory);
-  assert.equal(countUnreportedNearby(directory, { lat: 40, lon: -100 }, ['discount_store']), 3);
+  assert.equal(
+    countNearbyUnreportedStops(directory, { lat: 40, lon: -100 }, ['discount_store']),
+    3,
+  );
 });

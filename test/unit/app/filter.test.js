@@ -16,7 +16,7 @@ import { getRegionBounds } from '../../../src/features/map/mapGeometry.js';
 import {
   selectClusters,
   selectIsViewEmpty,
-  selectNearestAllowed,
+  selectNearestAllowedStop,
 } from '../../../src/features/map/mapSelectors.js';
 import { regionChanged } from '../../../src/features/map/mapSlice.js';
 import { positionReceived } from '../../../src/features/position/positionSlice.js';
@@ -56,7 +56,7 @@ function checkScenarios(checkScenario) {
       dispatch(categoriesChosen(scenario.categories));
       dispatch(positionReceived(scenario.position));
 
-      const filterPlainly = (status) =>
+      const getExpectedLocations = (status) =>
         locations
           .map((location) => ({
             ...location,
@@ -66,7 +66,7 @@ function checkScenarios(checkScenario) {
           .filter((location) => status === 'all' || location.status === status);
       const readLocations = (indexes) =>
         indexes.map((index) => getLocation(select(selectDirectory), index));
-      checkScenario({ ...scenario, dispatch, select, filterPlainly, readLocations });
+      checkScenario({ ...scenario, dispatch, select, getExpectedLocations, readLocations });
     }),
     50,
   );
@@ -75,31 +75,31 @@ function checkScenarios(checkScenario) {
 const getSortedIds = (locations) => locations.map(({ id }) => id).sort();
 
 test('the rows equal a plain filter', () =>
-  checkScenarios(({ select, status, filterPlainly, readLocations }) => {
+  checkScenarios(({ select, status, getExpectedLocations, readLocations }) => {
     assert.deepEqual(
       getSortedIds(readLocations(select(selectListIndexes))),
-      getSortedIds(filterPlainly(status)),
+      getSortedIds(getExpectedLocations(status)),
     );
   }));
 
 test('the chip counts equal a plain filter', () =>
-  checkScenarios(({ select, filterPlainly }) => {
+  checkScenarios(({ select, getExpectedLocations }) => {
     for (const status of STATUS_FILTERS)
-      assert.equal(select(selectStatusCounts)[status], filterPlainly(status).length);
+      assert.equal(select(selectStatusCounts)[status], getExpectedLocations(status).length);
   }));
 
 test('the continent’s pins and clusters hold exactly a plain filter', () =>
-  checkScenarios(({ select, status, filterPlainly, readLocations }) => {
+  checkScenarios(({ select, status, getExpectedLocations, readLocations }) => {
     const members = readLocations(select(selectClusters).flatMap(({ indexes }) => indexes));
-    assert.deepEqual(getSortedIds(members), getSortedIds(filterPlainly(status)));
+    assert.deepEqual(getSortedIds(members), getSortedIds(getExpectedLocations(status)));
   }));
 
 test('in any region, each passing location in view belongs to exactly one marker', () =>
-  checkScenarios(({ dispatch, select, status, region, filterPlainly, readLocations }) => {
+  checkScenarios(({ dispatch, select, status, region, getExpectedLocations, readLocations }) => {
     dispatch(regionChanged(region));
     const isInView = ({ lat, lon }) => isInBounds(lat, lon, getRegionBounds(region));
     const members = readLocations(select(selectClusters).flatMap(({ indexes }) => indexes));
-    const expected = filterPlainly(status).filter(isInView);
+    const expected = getExpectedLocations(status).filter(isInView);
     assert.deepEqual(getSortedIds(members.filter(isInView)), getSortedIds(expected));
     assert.equal(select(selectIsViewEmpty), expected.length === 0);
   }));
@@ -126,11 +126,11 @@ test('the rows are nearest first', () =>
   }));
 
 test('the nearest allowed stop follows the categories and ignores the chip', () =>
-  checkScenarios(({ select, position, filterPlainly }) => {
-    const [expected] = filterPlainly('allowed').sort(
+  checkScenarios(({ select, position, getExpectedLocations }) => {
+    const [expected] = getExpectedLocations('allowed').sort(
       (a, b) => getDistanceMeters(position, a) - getDistanceMeters(position, b),
     );
-    assert.equal(select(selectNearestAllowed)?.id, expected?.id);
+    assert.equal(select(selectNearestAllowedStop)?.id, expected?.id);
   }));
 
 test('a dense directory never exceeds the marker limit', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { GpxRefusal } from '../../../src/features/gpx/GpxRefusal.js';
+import { InvalidGpxError } from '../../../src/features/gpx/InvalidGpxError.js';
 import { parseGpx } from '../../../src/features/gpx/parseGpx.js';
 import { MAX_GPX_BYTES, readGpxFile } from '../../../src/features/gpx/readGpxFile.js';
 import { findCorridorStops } from '../../../src/features/savedRoutes/findCorridorStops.js';
@@ -149,7 +149,7 @@ test('any mutation of a document gives valid points or a refusal', () => {
           ([lat, lon]) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0),
         );
       } catch (error) {
-        return error instanceof GpxRefusal;
+        return error instanceof InvalidGpxError;
       }
     }),
     3000,
@@ -172,7 +172,10 @@ for (const unit of [
   ' lat="1',
 ]) {
   test(`repeating ${JSON.stringify(unit)} is scanned in one pass`, () => {
-    assert.throws(() => parseText(`<gpx><${unit.repeat(4_000_000 / unit.length)}`), GpxRefusal);
+    assert.throws(
+      () => parseText(`<gpx><${unit.repeat(4_000_000 / unit.length)}`),
+      InvalidGpxError,
+    );
   });
 }
 
@@ -180,7 +183,7 @@ for (const unit of [' ', ' lat="1', ' lat ']) {
   test(`a point with ${JSON.stringify(unit)} repeated in its tag is scanned in one pass`, () => {
     assert.throws(
       () => parseText(`<gpx><trkpt${unit.repeat(4_000_000 / unit.length)}/></gpx>`),
-      GpxRefusal,
+      InvalidGpxError,
     );
   });
 }

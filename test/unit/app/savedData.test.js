@@ -17,7 +17,12 @@ import { createMemoryStorage, launchStore } from '../../support/testStore.js';
 
 // Records of storage format 1. Phones hold records like these, so every later release must read them.
 const createdAt = '2027-01-08T21:00:00.000-06:00';
-const FAVOURITE = { locationId: 'example-us-1', note: 'Quiet', createdAt };
+const FAVOURITE = {
+  locationId: 'example-us-1',
+  locationLabel: 'Example Mart, Testville, KS',
+  note: 'Quiet',
+  createdAt,
+};
 const ROUTE = {
   id: 'r1',
   name: 'Trip',

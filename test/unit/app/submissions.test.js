@@ -15,7 +15,7 @@ import {
   flushSubmissions,
   queueSubmission,
 } from '../../../src/features/submissions/submissionsThunks.js';
-import { TravellerError } from '../../../src/utils/TravellerError.js';
+import { UserFacingError } from '../../../src/utils/UserFacingError.js';
 import { createComment, createDatasetFile, createSubmission } from '../../support/fictionalData.js';
 import { launchStore } from '../../support/testStore.js';
 
@@ -26,7 +26,7 @@ async function queueWithErrors(context, errorCodes) {
   async function postSubmission() {
     const code = errorCodes[attemptTimes.length];
     attemptTimes.push(Date.now());
-    if (code) throw new TravellerError(code, `Reason: ${code}`);
+    if (code) throw new UserFacingError(code, `Reason: ${code}`);
   }
   const app = await launchStore({ api: { postSubmission } });
   const { id } = await app.dispatch(queueSubmission(createSubmission())).unwrap();
@@ -118,6 +118,22 @@ test('the later of two own reports in one month decides', async () => {
     queueSubmission(createSubmission({ status: 'allowed', createdAt: '2026-07-02T10:00:00Z' })),
   );
   assert.equal(findLocation(select(selectDirectory), 'example-us-1').status, 'allowed');
+});
+
+test('repeating an own report within a month adds no evidence', async () => {
+  const { dispatch, select } = await launchStore();
+  await dispatch(queueSubmission(createSubmission({ comment: 'First.' })));
+  await dispatch(queueSubmission(createSubmission({ comment: 'Second.' })));
+  assert.equal(findLocation(select(selectDirectory), 'example-us-1').allowedCount, 1);
+});
+
+test('an own report stops counting when the dataset lists it as refused', async () => {
+  const submission = createSubmission();
+  const { dispatch, select } = await launchStore({
+    datasetFile: createDatasetFile({ refusedIds: [submission.id] }),
+  });
+  await dispatch(queueSubmission(submission));
+  assert.equal(select(selectStatusCounts).allowed, 0);
 });
 
 test('a published own report is listed once', async () => {

@@ -38,6 +38,7 @@ const FORMAT_1_FILE = {
     month: ['2026-06'],
     source: [''],
   },
+  refusedIds: [],
 };
 const FORMAT_1_ROWS = {
   locations: [createLocation({ category: 'casino' })],

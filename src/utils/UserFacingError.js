@@ -1,5 +1,5 @@
 /** An error whose `message` is written for the traveller and may be shown as it is. */
-export class TravellerError extends Error {
+export class UserFacingError extends Error {
   constructor(code, message, options) {
     super(message, options);
     this.code = code;

@@ -1,4 +1,4 @@
-import { TravellerError } from '../../utils/TravellerError.js';
+import { UserFacingError } from '../../utils/UserFacingError.js';
 
 const CAUSES = {
   too_large: 'The file is over 10 MB.',
@@ -9,9 +9,9 @@ const CAUSES = {
   too_fragmented: 'It is split into too many separate parts.',
 };
 
-export class GpxRefusal extends TravellerError {
+export class InvalidGpxError extends UserFacingError {
   constructor(reason) {
-    super('gpx_refused', CAUSES[reason]);
+    super('invalid_gpx', CAUSES[reason]);
     this.reason = reason;
   }
 }
