@@ -8,16 +8,14 @@ import { findDatasetGzip, findLatestDatasetMeta } from '../db/datasets.js';
 const decompressGzip = promisify(gunzip);
 
 export async function registerDatasetRoutes(server, { database }) {
-  // A file's URL holds its hash, so a cached body never goes stale.
-  const bodiesBySha256 = new LRUCache({ max: 2 });
-
   async function loadBodies(sha256) {
     const gzip = await findDatasetGzip(database, sha256);
     if (!gzip) throw new ApiError('not_found');
-    const bodies = { gzip, identity: await decompressGzip(gzip) };
-    bodiesBySha256.set(sha256, bodies);
-    return bodies;
+    return { gzip, identity: await decompressGzip(gzip) };
   }
+
+  // A file's URL holds its hash, so a cached body never goes stale.
+  const bodiesBySha256 = new LRUCache({ max: 4, fetchMethod: loadBodies, ignoreFetchAbort: true });
 
   server.get('/dataset/latest', async (request, reply) => {
     const meta = await findLatestDatasetMeta(database);
@@ -28,7 +26,7 @@ export async function registerDatasetRoutes(server, { database }) {
 
   server.get('/dataset/:sha256(^[0-9a-f]{64}).json', async (request, reply) => {
     const { sha256 } = request.params;
-    const bodies = bodiesBySha256.get(sha256) ?? (await loadBodies(sha256));
+    const bodies = await bodiesBySha256.fetch(sha256);
     reply.headers({
       'content-type': 'application/json; charset=utf-8',
       'cache-control': 'public, max-age=31536000, immutable',

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { CATEGORY_LABELS } from '../../constants/labels.js';
 import { describeCaveats, describeStatus } from '../../features/directory/statusText.js';
 import { layout } from '../../styles/layout.js';
@@ -21,7 +21,7 @@ export default function LocationCard({ location, distanceText, onOpen, style, ch
         <PinImage pin={location} />
         <View style={layout.fill}>
           <View style={layout.spacedRow}>
-            <AppText variant="cardTitle" numberOfLines={2} style={layout.shrink}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
               {location.name}
             </AppText>
             {distanceText && (
@@ -47,3 +47,8 @@ export default function LocationCard({ location, distanceText, onOpen, style, ch
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the distance moves below the name before a word of the name would break.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * PixelRatio.getFontScale() },
+});

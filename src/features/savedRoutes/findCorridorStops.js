@@ -59,7 +59,9 @@ function updateNearestSegment(path, segment, point, nearest) {
     path.vertices[segment + 1],
   );
   const tolerance = segment < nearest.segment ? TIE_TOLERANCE : -TIE_TOLERANCE;
-  if (chord <= nearest.chord + tolerance) Object.assign(nearest, { chord, angleAlong, segment });
+  if (chord <= Math.min(nearest.chord + tolerance, nearest.maxChord)) {
+    Object.assign(nearest, { chord, angleAlong, segment });
+  }
 }
 
 /** Branch and bound: updates `nearest` with the segment under `node` that is nearest to `point`. */
@@ -93,7 +95,7 @@ export function findCorridorStops({ locations: { lat, lon } }, pieces, corridorM
 
   const stops = [];
   for (let index = 0; index < lat.length; index++) {
-    const nearest = { chord: maxChord, angleAlong: 0, segment: Infinity };
+    const nearest = { maxChord, chord: maxChord, angleAlong: 0, segment: Infinity };
     searchNode(path, root, convertToVector(lat[index], lon[index]), nearest);
     const { chord, angleAlong, segment } = nearest;
     if (segment === Infinity) continue;

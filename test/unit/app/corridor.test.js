@@ -118,3 +118,15 @@ test('a road driven twice counts its first pass', () => {
   );
   assert.equal(Math.round(stop.metersAlong / 1000), 11);
 });
+
+test('the edge of the corridor is exact to a centimetre', () => {
+  const getPointSouthOfStart = (meters) => [
+    40 - meters / EARTH_RADIUS_METERS / RADIANS_PER_DEGREE,
+    -100,
+  ];
+  const points = [METERS_PER_MILE - 0.01, METERS_PER_MILE + 0.01].map(getPointSouthOfStart);
+  assert.deepEqual(
+    findStops(points, PIECES_WITH_GAP, 1).map(({ index }) => index),
+    [0],
+  );
+});
