@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAP_VIEW_OPTIONS, Z_INDEXES } from '../../constants/mapOptions.js';
@@ -18,12 +18,6 @@ import ImageMarker from './ImageMarker.js';
 import OfflineBackdrop from './OfflineBackdrop.js';
 import RouteLine from './RouteLine.js';
 import StopMarkers from './StopMarkers.js';
-
-/** Deferred, so that the pins are drawn before the towns and borders are loaded. */
-function DeferredBackdrop() {
-  const region = useDeferredValue(useSelector(selectRegion), null);
-  return region && <OfflineBackdrop region={region} />;
-}
 
 function OriginMarkers() {
   const position = useSelector(selectPosition);
@@ -54,6 +48,7 @@ export default function DirectoryMap() {
   const dispatch = useDispatch();
   const { MapView } = useServices().mapComponents;
   const cameraProps = useMapCamera();
+  const region = useSelector(selectRegion);
   const isOffline = useSelector(selectIsOffline);
   const savedRoutes = useSelector(selectVisibleRoutes);
   const activeRoute = useSelector(selectActiveRoute);
@@ -73,7 +68,7 @@ export default function DirectoryMap() {
   return (
     <View style={StyleSheet.absoluteFill} onStartShouldSetResponderCapture={observeTouch}>
       <MapView testID="map" style={StyleSheet.absoluteFill} {...MAP_VIEW_OPTIONS} {...cameraProps}>
-        {isOffline && <DeferredBackdrop />}
+        {isOffline && <OfflineBackdrop region={region} />}
         {savedRoutes.map(({ id, polylines }) => (
           <RouteLine
             key={id}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readTown } from '@nightlot/domain/gazetteer.js';
 import { Z_INDEXES } from '../../constants/mapOptions.js';
@@ -12,8 +12,7 @@ import { colors, radii } from '../../styles/theme.js';
 import AppText from '../AppText.js';
 import ViewMarker from './ViewMarker.js';
 
-/** Drawn over whatever tiles the map has cached. */
-function OfflineBackdrop({ region }) {
+const BackdropLayers = memo(function BackdropLayers({ region }) {
   const { mapComponents, bundledData } = useServices();
   const { Polyline } = mapComponents;
   const { towns } = bundledData.loadGazetteer();
@@ -58,9 +57,13 @@ function OfflineBackdrop({ region }) {
       ))}
     </>
   );
-}
+});
 
-export default memo(OfflineBackdrop);
+/** Drawn over whatever tiles the map has cached. Deferred, so that the pins are drawn first. */
+export default function OfflineBackdrop({ region }) {
+  const deferredRegion = useDeferredValue(region, null);
+  return deferredRegion && <BackdropLayers region={deferredRegion} />;
+}
 
 const styles = StyleSheet.create({
   // The padding centres the dot on the town. The gap keeps the name clear of a pin in the town.

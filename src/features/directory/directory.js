@@ -10,7 +10,9 @@ export function createDirectory(dataset, currentMonth) {
     dataset,
     currentMonth,
     locationCount: dataset.locations.id.length,
-    statusCodes: dataset.locations.status,
+    // Bytes, so that filtering in distance order stays within the CPU cache.
+    statusCodes: new Uint8Array(dataset.locations.status),
+    categoryCodes: new Uint8Array(dataset.locations.category),
     projectedLats: dataset.locations.lat.map(projectLatitude),
     commentOffsets: computeCommentOffsets(dataset),
     ownCommentsByIndex: new Map(),

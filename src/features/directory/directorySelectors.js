@@ -42,7 +42,17 @@ export const selectStatusCounts = createLatestSelector(
 
 const selectOrderedIndexes = createLatestSelector([selectDataset, selectOrigin], orderLocations);
 
-export const selectFilteredIndexes = createLatestSelector(
+const selectAllIndexes = createLatestSelector([selectDataset], (dataset) =>
+  orderLocations(dataset, null),
+);
+
+/** Unordered, so that a new position does not cluster the map again. */
+export const selectMapIndexes = createLatestSelector(
+  [selectDirectory, selectAllIndexes, selectFilter],
+  filterLocations,
+);
+
+const selectFilteredIndexes = createLatestSelector(
   [selectDirectory, selectOrderedIndexes, selectFilter],
   filterLocations,
 );

@@ -14,7 +14,7 @@ const ALTERNATIVE_COUNT = 3;
 
 /** Returns the indexes of the nearest `limit` matching locations within `maxMeters` of `origin`. */
 function findNearestIndexes(
-  { dataset, statusCodes },
+  { dataset, statusCodes, categoryCodes },
   origin,
   {
     statuses = STATUSES,
@@ -24,7 +24,7 @@ function findNearestIndexes(
     excludedIndex = -1,
   },
 ) {
-  const { lat, lon, category: categoryCodes } = dataset.locations;
+  const { lat, lon } = dataset.locations;
   const statusMask = STATUSES.map((status) => statuses.includes(status));
   const categoryMask = CATEGORIES.map((category) => categories.includes(category));
   const compareMatches = (a, b) => a.meters - b.meters;

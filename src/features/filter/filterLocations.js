@@ -7,8 +7,7 @@ function createCategoryMask(categories) {
 /** Returns those of `indexes` whose locations pass `filter`, in the same order. */
 export function filterLocations(directory, indexes, filter) {
   if (filter.status === 'all' && filter.categories.length === CATEGORIES.length) return indexes;
-  const { statusCodes } = directory;
-  const categoryCodes = directory.dataset.locations.category;
+  const { statusCodes, categoryCodes } = directory;
   const statusMask = STATUSES.map((status) => filter.status === 'all' || filter.status === status);
   const categoryMask = createCategoryMask(filter.categories);
 
@@ -24,8 +23,7 @@ export function filterLocations(directory, indexes, filter) {
 }
 
 /** Returns the number of locations in `categories` that each status chip would show. */
-export function countByStatusFilter({ statusCodes, dataset }, categories) {
-  const categoryCodes = dataset.locations.category;
+export function countByStatusFilter({ statusCodes, categoryCodes }, categories) {
   const categoryMask = createCategoryMask(categories);
   const counts = STATUSES.map(() => 0);
   for (let index = 0; index < statusCodes.length; index++) {

@@ -2,7 +2,7 @@ import { isInBounds } from '@nightlot/domain/geo.js';
 import { createLatestSelector } from '../createLatestSelector.js';
 import {
   selectDirectory,
-  selectFilteredIndexes,
+  selectMapIndexes,
   selectOrigin,
 } from '../directory/directorySelectors.js';
 import { findNearestAllowedStop } from '../directory/nearbyLocations.js';
@@ -13,7 +13,7 @@ import { convertToPoint, getRegionBounds } from './mapGeometry.js';
 import { selectRegion } from './mapSlice.js';
 
 export const selectClusters = createLatestSelector(
-  [selectDirectory, selectFilteredIndexes, selectRegion],
+  [selectDirectory, selectMapIndexes, selectRegion],
   clusterLocations,
 );
 
