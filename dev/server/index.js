@@ -24,7 +24,8 @@ try {
     await runWithDatabase(config.databaseUrl, (database) => importDirectory(database, datasetFile)),
   );
 } catch (error) {
-  console.warn(`${error.message}. The app runs without sending reports or updating.`);
+  const [firstLine] = error.message.split('\n');
+  console.warn(`${firstLine}. The app runs without sending reports or updating.`);
 }
 
 const gazetteer = buildGazetteer();
