@@ -1,23 +1,20 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { encodeDataset } from '@nightlot/domain/dataset.js';
-import { parseLocation } from './parseLocation.js';
+import { LOCAL_BUILD_VERSION } from '@nightlot/domain/datasetMeta.js';
+import { parseLocations } from './parseLocation.js';
 import { readReports, readStops } from './readTables.js';
 import { STORE_LISTS } from './storeLists/catalog.js';
-import { assertUniqueIds, DataError } from './validation.js';
-
-const LOCAL_BUILD_VERSION = 1;
+import { DataError } from './validation.js';
 
 export function findPresentStoreLists(sourcesDirectory) {
   return STORE_LISTS.filter(({ fileName }) => existsSync(path.join(sourcesDirectory, fileName)));
 }
 
 function readStores(storeLists, sourcesDirectory) {
-  const entries = storeLists
-    .flatMap(({ fileName, readRows }) => readRows(path.join(sourcesDirectory, fileName)))
-    .map(({ origin, row }) => ({ origin, record: parseLocation(row, origin) }));
-  assertUniqueIds(entries);
-  return entries.map(({ record }) => record);
+  return parseLocations(
+    storeLists.flatMap(({ fileName, readRows }) => readRows(path.join(sourcesDirectory, fileName))),
+  );
 }
 
 /** A stop overrides the store with its id, except in the fields that it leaves empty. */

@@ -1,6 +1,6 @@
 import { roundCoordinate } from '@nightlot/domain/geo.js';
 import { locationSchema } from '@nightlot/domain/location.js';
-import { parseRow } from './validation.js';
+import { assertUniqueIds, parseRow } from './validation.js';
 
 // Each normalizer returns text it does not recognize unchanged, so that the schema reports it.
 
@@ -48,4 +48,11 @@ export function parseLocation(row, origin) {
     phone: normalizePhone(row.phone),
   };
   return parseRow(locationSchema, normalizedRow, origin);
+}
+
+/** Converts `rows`, each `{ origin, row }`, to valid locations with unique ids. */
+export function parseLocations(rows) {
+  const entries = rows.map(({ origin, row }) => ({ origin, record: parseLocation(row, origin) }));
+  assertUniqueIds(entries);
+  return entries.map(({ record }) => record);
 }

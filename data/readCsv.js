@@ -7,7 +7,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 10;
 const PARSE_OPTIONS = {
   bom: true,
-  info: true,
   trim: true,
   relax_column_count: true,
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -19,7 +18,7 @@ const normalizeColumnName = (name) => name.toLowerCase().replace(/[\s_-]/g, '');
 function parseRecords(bytes, options) {
   const records = [];
   let line = 1;
-  const collectRecord = ({ record: cells }) => {
+  const collectRecord = (cells) => {
     records.push({ line, cells });
     line += cells.join('').split(/\r\n|\n|\r/).length;
   };

@@ -4,17 +4,12 @@ import * as z from 'zod';
 import { REPORTED_STATUSES } from '@nightlot/domain/enums.js';
 import { locationSchema } from '@nightlot/domain/location.js';
 import { MONTH_PATTERN } from '@nightlot/domain/status.js';
-import { normalizeEnumValue, parseLocation } from './parseLocation.js';
+import { normalizeEnumValue, parseLocations } from './parseLocation.js';
 import { readCsv } from './readCsv.js';
 import { assertUniqueIds, parseRow } from './validation.js';
 
 export function readStops(filePath) {
-  const entries = readCsv(filePath, Object.keys(locationSchema.shape)).map(({ origin, row }) => ({
-    origin,
-    record: parseLocation(row, origin),
-  }));
-  assertUniqueIds(entries);
-  return entries.map(({ record }) => record);
+  return parseLocations(readCsv(filePath, Object.keys(locationSchema.shape)));
 }
 
 function createReportSchema(locationIds) {

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+/** The version of every local build. Published versions are higher. */
+export const LOCAL_BUILD_VERSION = 1;
+
 export const datasetMetaSchema = z.object({
   version: z.int().positive(),
   publishedAt: z.union([z.iso.date(), z.iso.datetime({ offset: true })]),

@@ -1,6 +1,12 @@
+import { LOCAL_BUILD_VERSION } from '@nightlot/domain/datasetMeta.js';
 import { readAllRows } from '@nightlot/domain/datasetRows.js';
 import { deleteImportedCommentsExcept, upsertComments } from '../db/comments.js';
-import { findLatestDatasetMeta, lockDirectory, saveDataset } from '../db/datasets.js';
+import {
+  deleteDataset,
+  findLatestDatasetMeta,
+  lockDirectory,
+  saveDataset,
+} from '../db/datasets.js';
 import { upsertLocations } from '../db/locations.js';
 
 /**
@@ -8,9 +14,9 @@ import { upsertLocations } from '../db/locations.js';
  * without the store lists does not empty the directory.
  */
 export async function importDirectory(database, datasetFile) {
-  if (datasetFile.meta.version !== 1) {
+  if (datasetFile.meta.version !== LOCAL_BUILD_VERSION) {
     throw new Error(
-      `The file is published version ${datasetFile.meta.version}; import takes a local build (version 1)`,
+      `The file is published version ${datasetFile.meta.version}; import takes a local build (version ${LOCAL_BUILD_VERSION})`,
     );
   }
   const { locations, comments } = readAllRows(datasetFile.dataset);
@@ -23,7 +29,11 @@ export async function importDirectory(database, datasetFile) {
       comments.map(({ id }) => id),
     );
     const latest = await findLatestDatasetMeta(client);
-    if (!latest || latest.version === 1) await saveDataset(client, datasetFile);
+    // Until the first publication, each import replaces the dataset on offer.
+    if (!latest || latest.version === LOCAL_BUILD_VERSION) {
+      await deleteDataset(client, LOCAL_BUILD_VERSION);
+      await saveDataset(client, datasetFile);
+    }
   });
   return `Imported ${locations.length} locations and ${comments.length} comments.`;
 }

@@ -15,9 +15,12 @@ export async function findDatasetGzip(client, sha256) {
   return rows[0]?.gzip_body;
 }
 
-/** Stores the file compressed. Only version 1, which imports rewrite, is ever replaced. */
+export async function deleteDataset(client, version) {
+  await client.query('DELETE FROM datasets WHERE version = $1', [version]);
+}
+
+/** Stores the file compressed. */
 export async function saveDataset(client, { text, meta }) {
-  await client.query('DELETE FROM datasets WHERE version = 1 AND version = $1', [meta.version]);
   await client.query(
     `INSERT INTO datasets (version, published_at, location_count, sha256, byte_count, gzip_body)
      VALUES ($1, $2, $3, $4, $5, $6)`,

@@ -2,14 +2,14 @@ import { AxiosError, create as createHttpClient } from 'axios';
 import { UserFacingError } from '../utils/UserFacingError.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
+const UNREACHABLE_MESSAGE = 'The server could not be reached.';
 
 function convertRequestError(error) {
   const { response } = error;
   if (error.code === AxiosError.ETIMEDOUT) {
     return new UserFacingError('timeout', 'The server took too long to answer.');
   }
-  if (!response?.status)
-    return new UserFacingError('unreachable', 'The server could not be reached.');
+  if (!response?.status) return new UserFacingError('unreachable', UNREACHABLE_MESSAGE);
 
   const reason = response.data?.message;
   const message =
@@ -36,7 +36,7 @@ export function createServerApi(serverUrl) {
     });
     // A Wi-Fi sign-in page answers 200 to any request.
     if (typeof data === 'string' && data !== '') {
-      throw new UserFacingError('unreachable', 'The server could not be reached.');
+      throw new UserFacingError('unreachable', UNREACHABLE_MESSAGE);
     }
     return data;
   }

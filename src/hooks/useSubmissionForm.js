@@ -34,8 +34,8 @@ export function useSubmissionForm(initialValues) {
 
   const parseValues = () =>
     submissionSchema.safeParse({ ...values, createdAt: getLocalTimestamp() });
-  const { error } = parseValues();
-  const errors = showsErrors && error ? z.flattenError(error).fieldErrors : {};
+  const error = showsErrors && parseValues().error;
+  const errors = error ? z.flattenError(error).fieldErrors : {};
   const changeValues = (changes) => setEditedValues((current) => ({ ...current, ...changes }));
 
   return {

@@ -9,7 +9,6 @@ export function createDirectory(dataset, currentMonth) {
   return {
     dataset,
     currentMonth,
-    locationCount: dataset.locations.id.length,
     // Bytes, so that filtering in distance order stays within the CPU cache.
     statusCodes: new Uint8Array(dataset.locations.status),
     categoryCodes: new Uint8Array(dataset.locations.category),

@@ -5,6 +5,7 @@ import {
   METERS_PER_MILE,
   RADIANS_PER_DEGREE,
 } from '@nightlot/domain/geo.js';
+import { createCategoryMask, createStatusMask, getPassingStatuses } from '../filter/filterMasks.js';
 import { getLocation } from './directory.js';
 
 export const UNREPORTED_RADIUS_METERS = 25 * METERS_PER_MILE;
@@ -25,8 +26,8 @@ function findNearestIndexes(
   },
 ) {
   const { lat, lon } = dataset.locations;
-  const statusMask = STATUSES.map((status) => statuses.includes(status));
-  const categoryMask = CATEGORIES.map((category) => categories.includes(category));
+  const statusMask = createStatusMask(statuses);
+  const categoryMask = createCategoryMask(categories);
   const compareMatches = (a, b) => a.meters - b.meters;
 
   const matches = [];
@@ -54,7 +55,7 @@ export function findNearestLocations(directory, origin, criteria) {
 
 /** Returns the nearest `limit` locations that pass the status chip and the categories. */
 export function findNearestFilteredStops(directory, origin, { status, categories }, limit) {
-  const statuses = status === 'all' ? STATUSES : [status];
+  const statuses = getPassingStatuses(status);
   return findNearestLocations(directory, origin, { statuses, categories, limit });
 }
 

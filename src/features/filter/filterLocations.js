@@ -1,14 +1,11 @@
 import { CATEGORIES, STATUSES } from '@nightlot/domain/enums.js';
-
-function createCategoryMask(categories) {
-  return CATEGORIES.map((category) => categories.includes(category));
-}
+import { createCategoryMask, createStatusMask, getPassingStatuses } from './filterMasks.js';
 
 /** Returns those of `indexes` whose locations pass `filter`, in the same order. */
 export function filterLocations(directory, indexes, filter) {
   if (filter.status === 'all' && filter.categories.length === CATEGORIES.length) return indexes;
   const { statusCodes, categoryCodes } = directory;
-  const statusMask = STATUSES.map((status) => filter.status === 'all' || filter.status === status);
+  const statusMask = createStatusMask(getPassingStatuses(filter.status));
   const categoryMask = createCategoryMask(filter.categories);
 
   const passingIndexes = [];
