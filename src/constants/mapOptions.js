@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+
+// On iOS the library reports no region after an animated move that MapKit performs as a jump.
+export const CAMERA_ANIMATION_MS = Platform.OS === 'ios' ? 0 : 300;
+
 /** Clustering assumes a flat, north-up map. */
 export const MAP_VIEW_OPTIONS = {
   rotateEnabled: false,

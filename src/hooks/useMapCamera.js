@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { CAMERA_ANIMATION_MS } from '../constants/mapOptions.js';
 import {
   regionChanged,
   regionRequestHandled,
@@ -11,9 +11,6 @@ import {
 } from '../features/map/mapSlice.js';
 import { frameNearestStops } from '../features/map/mapThunks.js';
 import { selectStablePosition } from '../features/position/positionSlice.js';
-
-// On iOS the library reports no region after an animated move that MapKit performs as a jump.
-const ANIMATION_DURATION_MS = Platform.OS === 'ios' ? 0 : 300;
 
 /** Connects a MapView's camera to the store. Returns the props to spread on it. */
 export function useMapCamera() {
@@ -34,7 +31,7 @@ export function useMapCamera() {
   useEffect(() => {
     if (!requestedRegion || !isMapReady || !isFocused) return;
     dispatch(regionRequestHandled());
-    mapRef.current.animateToRegion(requestedRegion, ANIMATION_DURATION_MS);
+    mapRef.current.animateToRegion(requestedRegion, CAMERA_ANIMATION_MS);
   }, [dispatch, requestedRegion, isMapReady, isFocused]);
 
   return {

@@ -102,3 +102,11 @@ test('the back button closes a sheet', async () => {
   await emitEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   expect(screen.queryByText('What the pins mean')).toBeNull();
 });
+
+test('the pin picker moves without animation on iOS, as the main map does', async () => {
+  const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
+  await emitPosition(40, -100);
+  await tapButtons('Add a location', 'Use my position');
+  const [, durationMs] = animateToRegion.mock.lastCall;
+  expect(durationMs).toBe(Platform.select({ ios: 0, android: 300 }));
+});

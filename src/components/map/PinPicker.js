@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { MAP_VIEW_OPTIONS, Z_INDEXES } from '../../constants/mapOptions.js';
+import { CAMERA_ANIMATION_MS, MAP_VIEW_OPTIONS, Z_INDEXES } from '../../constants/mapOptions.js';
 import { TARGET_IMAGE } from '../../constants/pinImages.js';
 import { selectIsOffline } from '../../features/connection/connectionSlice.js';
 import { convertToPoint, fitRegionAround } from '../../features/map/mapGeometry.js';
@@ -30,7 +30,7 @@ export default function PinPicker({ point, error, onChange }) {
 
   function moveToPosition() {
     onChange(position);
-    mapRef.current.animateToRegion(fitRegionAround(position, []));
+    mapRef.current.animateToRegion(fitRegionAround(position, []), CAMERA_ANIMATION_MS);
   }
 
   const coordinates = `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`;

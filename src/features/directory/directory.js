@@ -45,22 +45,29 @@ export function findLocation(directory, id) {
   return index === -1 ? null : getLocation(directory, index);
 }
 
+/** A traveller's reports on one location in one month are one report: the newest. */
+function clearSupersededStatuses(ownComments) {
+  const reportedKeys = new Set();
+  return ownComments.map((comment) => {
+    const key = `${comment.locationId} ${comment.month}`;
+    if (reportedKeys.has(key)) return { ...comment, status: null };
+    if (comment.status) reportedKeys.add(key);
+    return comment;
+  });
+}
+
 /** Returns a directory in which `ownComments` (newest first) count until they are reviewed. */
 export function applyOwnComments(directory, ownComments) {
+  const { comments, refusedIds } = directory.dataset;
+  const unrefusedComments = ownComments.filter(({ id }) => !refusedIds.includes(id));
   const ownCommentsByIndex = new Map();
-  for (const comment of ownComments) {
+  for (const comment of clearSupersededStatuses(unrefusedComments)) {
     const index = findLocationIndex(directory, comment.locationId);
-    const isPublished = directory.dataset.comments.id.includes(comment.id);
-    const isRefused = directory.dataset.refusedIds.includes(comment.id);
-    if (index === -1 || isPublished || isRefused) continue;
+    const isPublished = comments.id.includes(comment.id);
+    const isEmpty = !comment.status && comment.text === '';
+    if (index === -1 || isPublished || isEmpty) continue;
     const newerComments = ownCommentsByIndex.get(index) ?? [];
-    // A traveller's reports within one month are one report: the last.
-    const isSuperseded = newerComments.some(
-      (newer) => newer.status && newer.month === comment.month,
-    );
-    if (isSuperseded && comment.text === '') continue;
-    const status = isSuperseded ? null : comment.status;
-    ownCommentsByIndex.set(index, [...newerComments, { ...comment, status, isOwn: true }]);
+    ownCommentsByIndex.set(index, [...newerComments, { ...comment, isOwn: true }]);
   }
   const updated = { ...directory, ownCommentsByIndex, statusCodes: directory.statusCodes.slice() };
   for (const index of ownCommentsByIndex.keys()) {

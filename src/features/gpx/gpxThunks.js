@@ -22,4 +22,6 @@ export const pickGpxFile = createFeatureThunk(
       polylines: encodePieces(pieces),
     };
   },
+  // The native picker rejects a second call while it is open.
+  { condition: (_, { getState }) => getState().gpx.requestId === null },
 );

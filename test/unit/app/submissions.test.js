@@ -145,3 +145,18 @@ test('a published own report is listed once', async () => {
   await dispatch(queueSubmission(submission));
   assert.deepEqual(getComments(select(selectDirectory), 0), [published]);
 });
+
+test('an own report stays superseded once its replacement is published', async () => {
+  const mistake = createSubmission({ status: 'allowed', createdAt: '2026-07-01T10:00:00Z' });
+  const replacement = createSubmission({
+    status: 'not_allowed',
+    createdAt: '2026-07-02T10:00:00Z',
+  });
+  const published = createComment({ id: replacement.id, status: 'not_allowed', month: '2026-07' });
+  const { dispatch, select } = await launchStore({
+    datasetFile: createDatasetFile({ comments: [published] }),
+  });
+  await dispatch(queueSubmission(mistake));
+  await dispatch(queueSubmission(replacement));
+  assert.equal(findLocation(select(selectDirectory), 'example-us-1').status, 'not_allowed');
+});
